@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import type { ResponseWriter } from './route.ts';
+
+export type StoredFile = {
+  /** Relative to MEDIA_DIRECTORY. */
+  relativePath: string;
+  mediaType: string;
+};
+
+export function sendJson<Result>(
+  schema: z.ZodType<Result>,
+  status: 200 | 201 = 200,
+): ResponseWriter<Result> {
+  return {
+    status,
+    content: { mediaType: 'application/json', schema },
+    write: (_context, response, result) => {
+      response.status(status).json(result);
+    },
+  };
+}
+
+export function sendNoContent(): ResponseWriter<void> {
+  return {
+    status: 204,
+    write: (_context, response) => {
+      response.status(204).end();
+    },
+  };
+}
+
+/** Streams a file from the media directory, with support for Range requests. */
+export function sendStoredFile(documentedMediaType: string): ResponseWriter<StoredFile> {
+  return {
+    status: 200,
+    content: { mediaType: documentedMediaType, schema: z.string().meta({ format: 'binary' }) },
+    write: ({ config }, response, file) => {
+      response.type(file.mediaType).sendFile(file.relativePath, { root: config.mediaDirectory });
+    },
+  };
+}

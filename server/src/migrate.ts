@@ -1,0 +1,6 @@
+import { loadConfig } from './config.ts';
+import { runMigrations } from './database/migrations.ts';
+
+const appliedNames = await runMigrations(loadConfig(process.env).databaseUrl);
+for (const name of appliedNames) console.log(`Applied migration ${name}`);
+console.log('The database schema is up to date.');

@@ -1,0 +1,1 @@
+export type DefectTables = Record<never, never>;

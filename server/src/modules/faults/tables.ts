@@ -1,0 +1,1 @@
+export type FaultTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type FilingTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type GatewayTables = Record<never, never>;

@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { RetryLaterError } from '../../http/problems.ts';
+import { sendJson } from '../../http/responses.ts';
+import { defineRoute, type Route } from '../../http/route.ts';
+import { allowAnonymous } from '../auth/guards.ts';
+
+export const healthRoutes: Route[] = [
+  defineRoute({
+    operationId: 'getHealth',
+    method: 'get',
+    path: '/health',
+    summary: 'Check that the database answers',
+    guard: allowAnonymous(),
+    response: sendJson(z.object({ status: z.literal('ok') })),
+    handle: async ({ context }) => {
+      try {
+        await sql`SELECT 1`.execute(context.database);
+      } catch {
+        throw new RetryLaterError(503, 'database_unavailable', 'The database is unreachable', 5);
+      }
+      return { status: 'ok' as const };
+    },
+  }),
+];

@@ -1,0 +1,1 @@
+export type InverterTables = Record<never, never>;

@@ -1,0 +1,3 @@
+import type { DeviceModel } from './schemas.ts';
+
+export type ModelTables = { deviceModels: DeviceModel };

@@ -1,0 +1,1 @@
+export type QualityTables = Record<never, never>;
