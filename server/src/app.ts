@@ -1,3 +1,4 @@
+import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type Request, type Response } from 'express';
 import helmet from 'helmet';
@@ -25,6 +26,7 @@ export function createApp(context: Context): Express {
     }),
   );
   app.use(helmet());
+  app.use(compression({ level: 1 }));
   app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['ETag', 'Retry-After'] }));
   app.use(createRouter(context, routes));
   app.use(handleError);

@@ -20,6 +20,22 @@ export function sendJson<Result>(
   };
 }
 
+/** Sends `version` as the ETag, and answers 304 if the client already has that version. */
+export function sendVersionedJson<Result extends { version: string }>(
+  schema: z.ZodType<Result>,
+): ResponseWriter<Result> {
+  return {
+    ...sendJson(schema),
+    write: (_context, response, result) => {
+      const etag = `W/"${result.version}"`;
+      response.set('ETag', etag);
+      // Express's own freshness check is skipped when the HTTP client adds Cache-Control: no-cache.
+      if (response.req.get('If-None-Match') === etag) response.status(304).end();
+      else response.json(result);
+    },
+  };
+}
+
 export function sendNoContent(): ResponseWriter<void> {
   return {
     status: 204,

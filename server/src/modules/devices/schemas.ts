@@ -76,6 +76,20 @@ export const deviceSchema = z
   .meta({ id: 'Device' });
 export type Device = z.infer<typeof deviceSchema>;
 
+export const deviceSummarySchema = deviceSchema
+  .pick({
+    id: true,
+    serialNo: true,
+    qrCode: true,
+    model: true,
+    isNewSeries: true,
+    companyName: true,
+    lastMaintenanceAt: true,
+    nextMaintenanceAt: true,
+  })
+  .meta({ id: 'DeviceSummary' });
+export type DeviceSummary = z.infer<typeof deviceSummarySchema>;
+
 export const newDeviceSchema = z
   .object({
     serialNo: serialNoSchema,
