@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { borderWidths, tones } from '../../theme';
+
+export function Divider(): ReactElement {
+  return <View style={styles.divider} />;
+}
+
+const styles = StyleSheet.create({
+  divider: { height: borderWidths.regular, backgroundColor: tones.neutral.tint },
+});

@@ -1,0 +1,3 @@
+export function InAppNotification(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export type DocumentAdapter = Record<never, never>;

@@ -1,0 +1,3 @@
+import type { DocumentAdapter } from '../documentAdapter';
+
+export const nativeDocumentAdapter: DocumentAdapter = {};

@@ -1,0 +1,3 @@
+import type { LocationAdapter } from '../locationAdapter';
+
+export const nativeLocationAdapter: LocationAdapter = {};

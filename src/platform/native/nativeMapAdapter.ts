@@ -1,0 +1,3 @@
+import type { MapAdapter } from '../mapAdapter';
+
+export const nativeMapAdapter: MapAdapter = {};

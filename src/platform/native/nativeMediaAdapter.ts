@@ -1,0 +1,3 @@
+import type { MediaAdapter } from '../mediaAdapter';
+
+export const nativeMediaAdapter: MediaAdapter = {};

@@ -1,0 +1,7 @@
+import type { ModuleRoute } from '../../navigation/types';
+
+export type FilingParams = {
+  FilingList: undefined;
+};
+
+export const filingRoutes: ModuleRoute[] = [];

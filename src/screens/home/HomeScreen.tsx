@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/display/Banner';
+import { TileGrid } from '../../components/display/TileGrid';
+import { HomeHeader } from '../../components/home/HomeHeader';
+import { Row } from '../../components/layout/Flex';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { QueueBanner } from '../../components/queue/QueueBanner';
+import { StaleChip } from '../../components/states/StaleChip';
+import { useCurrentUser } from '../../context/AccountContext';
+import { useHomeSummary } from '../../hooks/home/useHomeSummary';
+import { listModuleTiles } from '../../navigation/modules';
+import type { ScreenProps } from '../../navigation/types';
+import { colors, radii } from '../../theme';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
+  const user = useCurrentUser();
+  const { data: summary, error, staleSince, refetch } = useHomeSummary();
+
+  const tiles = listModuleTiles(user).map((tile) => ({
+    ...tile,
+    caption: tile.getStatus?.({ summary }) || tile.description,
+    onPress: () => navigation.navigate(tile.routeName),
+  }));
+
+  return (
+    <Screen statusBarStyle="light">
+      <HomeHeader summary={summary} />
+      <View style={styles.content}>
+        <ScrollBody onRefresh={refetch}>
+          <QueueBanner />
+          {staleSince !== null && (
+            <Row>
+              <StaleChip staleSince={staleSince} />
+            </Row>
+          )}
+          {error && !summary && (
+            <Banner
+              icon="refresh"
+              tone="error"
+              title="Couldn't load the counts. Retry"
+              onPress={() => void refetch()}
+            />
+          )}
+          <TileGrid tiles={tiles} />
+        </ScrollBody>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    overflow: 'hidden',
+    marginTop: -radii.sheet,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+});

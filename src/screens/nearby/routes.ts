@@ -1,0 +1,7 @@
+import type { ModuleRoute } from '../../navigation/types';
+
+export type NearbyParams = {
+  Nearby: undefined;
+};
+
+export const nearbyRoutes: ModuleRoute[] = [];

@@ -1,0 +1,7 @@
+import type { ModuleRoute } from '../../navigation/types';
+
+export type NotificationParams = {
+  NotificationList: undefined;
+};
+
+export const notificationRoutes: ModuleRoute[] = [];

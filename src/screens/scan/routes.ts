@@ -1,0 +1,7 @@
+import type { ModuleRoute } from '../../navigation/types';
+
+export type ScanParams = {
+  Scan: undefined;
+};
+
+export const scanRoutes: ModuleRoute[] = [];

@@ -1,0 +1,25 @@
+import { acknowledgeAlert } from '../../services/alertService';
+import type { Alert } from '../../types/api';
+import { getAlertTitle } from '../../utils/alertTypes';
+import { joinDetails } from '../../utils/text';
+import type { OperationDefinitions } from '../queue/types';
+
+export type AlertPayloads = {
+  /** Holds the whole alert, so that it can be listed as acknowledged without a connection. */
+  acknowledgeAlert: { alert: Alert; note: string };
+};
+
+export const alertOperations: OperationDefinitions<AlertPayloads> = {
+  acknowledgeAlert: {
+    getOrderingKey: ({ alert }) => `alert:${alert.id}`,
+    send: ({ alert, note }) => acknowledgeAlert(alert.id, { note }),
+    describe: ({ alert }) => ({
+      label: 'Alert acknowledgement',
+      details: joinDetails(alert.serialNo, getAlertTitle(alert)),
+      icon: 'warning',
+      tone: 'error',
+    }),
+    openEditor: (navigation, { alert }) =>
+      navigation.navigate('AlertList', { deviceId: alert.deviceId }),
+  },
+};

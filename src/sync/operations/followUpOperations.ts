@@ -1,0 +1,5 @@
+import type { OperationDefinitions } from '../queue/types';
+
+export type FollowUpPayloads = Record<never, never>;
+
+export const followUpOperations: OperationDefinitions<FollowUpPayloads> = {};
