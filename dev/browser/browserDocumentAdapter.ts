@@ -1,0 +1,3 @@
+import type { DocumentAdapter } from '../../src/platform/documentAdapter';
+
+export const browserDocumentAdapter: DocumentAdapter = {};

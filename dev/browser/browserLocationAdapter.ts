@@ -1,0 +1,3 @@
+import type { LocationAdapter } from '../../src/platform/locationAdapter';
+
+export const browserLocationAdapter: LocationAdapter = {};

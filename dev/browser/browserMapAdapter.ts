@@ -1,0 +1,3 @@
+import type { MapAdapter } from '../../src/platform/mapAdapter';
+
+export const browserMapAdapter: MapAdapter = {};

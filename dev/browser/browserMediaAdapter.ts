@@ -1,0 +1,3 @@
+import type { MediaAdapter } from '../../src/platform/mediaAdapter';
+
+export const browserMediaAdapter: MediaAdapter = {};

@@ -1,0 +1,3 @@
+import type { DemoContext } from './demoContext';
+
+export const loadNotifications: (context: DemoContext) => Promise<void> = () => Promise.resolve();

@@ -1,0 +1,1 @@
+export const startSimulator: (serverUrl: string) => Promise<void> = () => Promise.resolve();

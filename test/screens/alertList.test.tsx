@@ -1,0 +1,44 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildAlert, buildDevice } from '../support/records';
+import { enterText, launchApp, pressButton, selectOption } from '../support/testApp';
+
+async function acknowledgeOffline() {
+  const alert = buildAlert(buildDevice());
+  const app = await launchApp({ path: 'alerts', records: { alerts: [alert] } });
+  await pressButton('Acknowledge');
+  app.server.isOffline = true;
+  await enterText('Note', 'Cleaned the cooler');
+  await pressButton('Acknowledge');
+  await screen.findByText('No alerts');
+  return { app, alert };
+}
+
+it('lists an offline acknowledgement as acknowledged and pending', async () => {
+  await acknowledgeOffline();
+
+  await selectOption(/^Acknowledged/);
+
+  expect(await screen.findByText('Acknowledged by Mei Lin')).toBeOnTheScreen();
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+});
+
+it('sends an offline acknowledgement after a restart', async () => {
+  const { app, alert } = await acknowledgeOffline();
+
+  await app.restart();
+  await app.reconnect();
+
+  await waitFor(() => expect(alert.ackNote).toBe('Cleaned the cooler'));
+});
+
+it('does not offer acknowledging to sales', async () => {
+  await launchApp({
+    path: 'alerts',
+    roles: ['sales'],
+    records: { alerts: [buildAlert(buildDevice())] },
+  });
+
+  await screen.findByText('104 °C · limit 100 °C');
+
+  expect(screen.queryByRole('button', { name: 'Acknowledge' })).toBeNull();
+});
