@@ -6,7 +6,9 @@ export type CustomerTables = {
     companyName: string;
     foldedName: GeneratedAlways<string>;
     contactPhone: string | null;
+    foldedPhone: GeneratedAlways<string | null>;
     region: string | null;
     ownerUserId: string | null;
   };
+  favourites: { userId: string; customerId: string; createdAt: Generated<string> };
 };

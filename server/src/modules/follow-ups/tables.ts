@@ -1,1 +1,13 @@
-export type FollowUpTables = Record<never, never>;
+import type { Generated } from 'kysely';
+
+export type FollowUpTables = {
+  followUps: {
+    id: string;
+    customerId: string;
+    userId: string;
+    note: string;
+    date: string;
+    nextDate: string | null;
+    createdAt: Generated<string>;
+  };
+};
