@@ -18,6 +18,7 @@ import { toolboxRoutes } from '../screens/toolbox/routes';
 import type { CurrentUser, HomeSummary, Permission } from '../types/api';
 import type { Presentation } from '../types/presentation';
 import { formatCount } from '../utils/numbers';
+import { filterPermitted } from '../utils/permissions';
 import type { ModuleRoute, RootStackParams, RouteName } from './types';
 
 type RouteWithoutParams = {
@@ -200,13 +201,6 @@ const MODULES: AppModule[] = [
   { routes: outboxRoutes },
   { routes: accountRoutes },
 ];
-
-function filterPermitted<Item extends { permission?: Permission }>(
-  items: Item[],
-  user: CurrentUser,
-): Item[] {
-  return items.filter(({ permission }) => !permission || user.permissions.includes(permission));
-}
 
 export function listModuleRoutes(user: CurrentUser): ModuleRoute[] {
   return filterPermitted(MODULES, user).flatMap(({ routes }) => filterPermitted(routes, user));

@@ -1,0 +1,123 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCurrentUser } from '../../context/AccountContext';
+import { useToday } from '../../hooks/useNow';
+import type { RootNavigation } from '../../navigation/types';
+import { radii, spacing, tones } from '../../theme';
+import type { DeviceSummary, Permission } from '../../types/api';
+import type { Presentation } from '../../types/presentation';
+import { formatDate } from '../../utils/dates';
+import { DUE_STATUSES, getDueStatus } from '../../utils/deviceStatus';
+import { filterPermitted } from '../../utils/permissions';
+import { Button } from '../controls/Button';
+import { Touchable } from '../controls/Touchable';
+import { AppText } from '../display/AppText';
+import { Banner } from '../display/Banner';
+import { IconBadge } from '../display/IconBadge';
+import { Row } from '../layout/Flex';
+import { SheetPanel } from '../layout/SheetPanel';
+import type { FoundDevice } from '../scanner/LookupResult';
+import { StaleChip } from '../states/StaleChip';
+import { DeviceOverview } from './DeviceOverview';
+
+type DeviceAction = Presentation & {
+  permission?: Permission;
+  openScreen: (navigation: RootNavigation, device: DeviceSummary) => void;
+};
+
+const ACTIONS: DeviceAction[] = [
+  {
+    label: 'Monitor',
+    icon: 'pulse',
+    tone: 'info',
+    openScreen: (navigation, { id }) => navigation.navigate('DeviceDetail', { deviceId: id }),
+  },
+  {
+    label: 'Start report',
+    icon: 'document-text',
+    tone: 'orange',
+    permission: 'reports.write',
+    openScreen: (navigation, { id }) => navigation.navigate('ReportForm', { deviceId: id }),
+  },
+  {
+    label: 'Log defect',
+    icon: 'camera',
+    tone: 'warning',
+    permission: 'defects.write',
+    openScreen: (navigation, { id }) => navigation.navigate('DefectForm', { deviceId: id }),
+  },
+  {
+    label: 'Quality file',
+    icon: 'ribbon',
+    tone: 'violet',
+    permission: 'quality.read',
+    openScreen: (navigation, { qrCode }) => navigation.navigate('QualityFile', { qrCode }),
+  },
+  {
+    label: 'Manuals',
+    icon: 'book',
+    tone: 'teal',
+    openScreen: (navigation, { model }) => navigation.navigate('ManualList', { model }),
+  },
+];
+
+type Props = { found: FoundDevice; onScanAgain: () => void };
+
+/** A scanned device's status, and the actions that the user's roles allow on it. */
+export function DeviceActionsPanel({
+  found: { device, indexedAt },
+  onScanAgain,
+}: Props): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const actions = filterPermitted(ACTIONS, useCurrentUser());
+  const dueDate = device.nextMaintenanceAt;
+  const dueStatus = DUE_STATUSES[getDueStatus(dueDate, useToday())];
+
+  return (
+    <SheetPanel>
+      <DeviceOverview device={device} titleVariant="section" />
+      <Banner
+        icon={dueStatus.icon}
+        tone={dueStatus.tone}
+        title={
+          dueDate
+            ? `Maintenance ${dueStatus.label.toLowerCase()} · due ${formatDate(dueDate)}`
+            : 'No maintenance recorded'
+        }
+      />
+      {indexedAt !== null && (
+        <Row>
+          <StaleChip staleSince={indexedAt} />
+        </Row>
+      )}
+      <Row align="stretch" isWrapping style={styles.actions}>
+        {actions.map(({ label, icon, tone, openScreen }) => (
+          <Touchable
+            key={label}
+            onPress={() => openScreen(navigation, device)}
+            style={[styles.action, { backgroundColor: tones[tone].tint }]}
+          >
+            <IconBadge icon={icon} tone={tone} isSolid />
+            <AppText variant="label" align="center">
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
+      </Row>
+      <Button label="Scan again" icon="scan" variant="secondary" onPress={onScanAgain} />
+    </SheetPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { rowGap: spacing.sm },
+  action: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+  },
+});
