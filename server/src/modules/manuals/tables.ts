@@ -1,1 +1,11 @@
-export type ManualTables = Record<never, never>;
+import type { Generated } from 'kysely';
+
+export type ManualTables = {
+  manuals: {
+    id: Generated<string>;
+    model: string;
+    title: string;
+    sizeBytes: number;
+    createdAt: Generated<string>;
+  };
+};
