@@ -30,7 +30,7 @@ CREATE TABLE service_orders (
 CREATE INDEX ON service_orders (opened_at, id);
 CREATE INDEX ON service_orders (status, opened_at, id);
 CREATE INDEX ON service_orders (device_id, opened_at, id);
-CREATE INDEX ON service_orders (engineer_id, opened_at, id);
+CREATE INDEX ON service_orders (coalesce(engineer_id, opened_by), opened_at, id);
 CREATE INDEX ON service_orders (customer_id, status);
 CREATE INDEX ON service_orders USING gin (search_text gin_trgm_ops);
 CREATE INDEX ON service_orders USING gin (folded_phone gin_trgm_ops);

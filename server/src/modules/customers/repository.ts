@@ -2,7 +2,7 @@ import type { Database } from '../../database/connection.ts';
 import { translateUniqueViolation } from '../../database/constraints.ts';
 import type { Customer, CustomerChanges, NewCustomer } from './schemas.ts';
 
-const CUSTOMER_COLUMNS = [
+export const CUSTOMER_COLUMNS = [
   'customers.id',
   'customers.companyName',
   'customers.contactPhone',
@@ -42,4 +42,28 @@ export async function hasCustomer(database: Database, id: string): Promise<boole
     .where('id', '=', id)
     .executeTakeFirst();
   return row !== undefined;
+}
+
+export async function insertFavourite(
+  database: Database,
+  userId: string,
+  customerId: string,
+): Promise<void> {
+  await database
+    .insertInto('favourites')
+    .values({ userId, customerId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function deleteFavourite(
+  database: Database,
+  userId: string,
+  customerId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('favourites')
+    .where('userId', '=', userId)
+    .where('customerId', '=', customerId)
+    .execute();
 }

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { buildTextSchema, idSchema, phoneSchema } from '../../http/schemas.ts';
+import {
+  buildTextSchema,
+  dateSchema,
+  idSchema,
+  pageQuerySchema,
+  phoneSchema,
+  searchTextSchema,
+} from '../../http/schemas.ts';
 
 export const customerSchema = z
   .object({
@@ -27,3 +34,21 @@ export const customerChangesSchema = z
   .partial()
   .meta({ id: 'CustomerChanges' });
 export type CustomerChanges = z.infer<typeof customerChangesSchema>;
+
+export const customerOverviewSchema = z
+  .object({
+    ...customerSchema.shape,
+    isFavourite: z.boolean(),
+    deviceCount: z.int(),
+    serviceDueCount: z.int().describe('Devices whose maintenance is due soon or overdue'),
+    lastFollowUpDate: dateSchema.nullable(),
+    nextActionDate: dateSchema.nullable().describe('The nextDate of the latest follow-up'),
+  })
+  .meta({ id: 'CustomerOverview' });
+export type CustomerOverview = z.infer<typeof customerOverviewSchema>;
+
+export const customerListQuerySchema = pageQuerySchema.extend({
+  q: searchTextSchema.describe('Part of a company name or phone number'),
+  filter: z.enum(['favourites', 'follow_up_due']).meta({ id: 'CustomerFilter' }).optional(),
+});
+export type CustomerListQuery = z.infer<typeof customerListQuerySchema>;

@@ -36,6 +36,7 @@ export const orderSchema = z
     openedByName: z.string().nullable(),
     startedAt: timestampSchema.nullable(),
     closedAt: timestampSchema.nullable(),
+    closedBy: idSchema.nullable(),
     closedByName: z.string().nullable(),
     closingNote: z.string().nullable(),
   })
@@ -56,7 +57,10 @@ export const orderListQuerySchema = pageQuerySchema.extend({
   q: searchTextSchema.describe('Part of a company name, phone, serial number or order number'),
   status: orderStatusSchema.optional(),
   deviceId: idSchema.optional(),
-  engineerId: idSchema.optional(),
+  filter: z
+    .enum(['mine'])
+    .optional()
+    .describe('mine: assigned to the user, or opened by the user and not yet assigned'),
 });
 export type OrderListQuery = z.infer<typeof orderListQuerySchema>;
 
