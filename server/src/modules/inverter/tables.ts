@@ -1,1 +1,3 @@
-export type InverterTables = Record<never, never>;
+import type { InverterParam } from './schemas.ts';
+
+export type InverterTables = { inverterParams: InverterParam & { deviceId: string } };

@@ -1,0 +1,36 @@
+import type { Context } from '../../context.ts';
+import { NotFoundError } from '../../http/problems.ts';
+import { getOnlineThreshold } from '../devices/status.ts';
+import type { User } from '../users/schemas.ts';
+import { getTelemetryHistory } from './history.ts';
+import { findMonitoredDevice, listSamples, type MonitoredDevice } from './repository.ts';
+import type { TelemetryHistory, TelemetryQuery, TelemetrySamples } from './schemas.ts';
+
+const LIVE_WINDOW_MS = 10 * 60 * 1000;
+
+async function getSamples(
+  { pool }: Context,
+  { deviceKey, lastSeenAt }: MonitoredDevice,
+  query: TelemetryQuery,
+): Promise<TelemetrySamples> {
+  const serverTime = new Date().toISOString();
+  if (lastSeenAt === null) return { samples: [], lastSeenAt, online: false, serverTime };
+
+  const since = query.since ?? new Date(Date.parse(lastSeenAt) - LIVE_WINDOW_MS).toISOString();
+  const samples = await listSamples(pool, deviceKey, since, query.until);
+  return { samples, lastSeenAt, online: lastSeenAt > getOnlineThreshold(), serverTime };
+}
+
+export async function getTelemetry(
+  context: Context,
+  user: User,
+  deviceId: string,
+  query: TelemetryQuery,
+): Promise<TelemetrySamples | TelemetryHistory> {
+  const device = await findMonitoredDevice(context.database, user, deviceId);
+  if (!device) throw new NotFoundError('Device', deviceId);
+
+  return query.range
+    ? getTelemetryHistory(context.database, deviceId, query.range)
+    : getSamples(context, device, query);
+}
