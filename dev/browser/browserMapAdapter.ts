@@ -1,3 +1,7 @@
 import type { MapAdapter } from '../../src/platform/mapAdapter';
+import { BrowserMapView } from './BrowserMapView';
 
-export const browserMapAdapter: MapAdapter = {};
+/** With localStorage's `map` set to `unavailable`, it acts as an Android build without a map key. */
+export const browserMapAdapter: MapAdapter = {
+  MapView: localStorage.getItem('map') === 'unavailable' ? null : BrowserMapView,
+};
