@@ -1,0 +1,358 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { createCustomer, createDevice, createSignedInClient } from './support/factories.ts';
+import { context, setCurrentTime } from './support/server.ts';
+import {
+  buildSample,
+  buildSeries,
+  connectToSecondServer,
+  createDeviceWithLimits,
+  fetchAlerts,
+  fetchDevice,
+  fleetGateway,
+  getTimestamp,
+  sendSamples,
+} from './support/telemetry.ts';
+
+const LIMITS = { highTempC: 100, minPressureBar: 6.1, ratedCurrentA: 100, minFreqHz: 30 };
+const HOT = { tempC: 110 };
+
+// Each value is the last one on its side of the threshold.
+const RULE_CASES = [
+  {
+    type: 'high_temp',
+    input: 'tempC',
+    raise: { value: 100, missValue: 99.9, seconds: 10 },
+    clear: { value: 95, missValue: 95.1, seconds: 60 },
+  },
+  {
+    type: 'low_air',
+    input: 'pressureBar',
+    raise: { value: 6.09, missValue: 6.1, seconds: 300 },
+    clear: { value: 6.4, missValue: 6.39, seconds: 60 },
+  },
+  {
+    type: 'overcurrent',
+    input: 'currentA',
+    raise: { value: 120, missValue: 119.9, seconds: 10 },
+    clear: { value: 105, missValue: 105.1, seconds: 60 },
+  },
+  {
+    type: 'overload',
+    input: 'currentA',
+    raise: { value: 110, missValue: 109.9, seconds: 300 },
+    clear: { value: 100, missValue: 100.1, seconds: 300 },
+  },
+  {
+    type: 'low_freq',
+    input: 'freqHz',
+    raise: { value: 26.9, missValue: 27, seconds: 60 },
+    clear: { value: 30, missValue: 29.9, seconds: 60 },
+  },
+  {
+    type: 'inverter_overheat',
+    input: 'inverterTempC',
+    raise: { value: 80, missValue: 79.9, seconds: 30 },
+    clear: { value: 75, missValue: 75.1, seconds: 60 },
+  },
+  {
+    type: 'filter_block',
+    input: 'isAirFilterBlocked',
+    raise: { value: true, missValue: false, seconds: 60 },
+    clear: { value: false, missValue: true, seconds: 60 },
+  },
+];
+
+describe.each(RULE_CASES)('$type', ({ type, input, raise, clear }) => {
+  /** Reports each value for 1,000 s on a running device, one request per value. */
+  async function reportValues(values) {
+    const device = await createDeviceWithLimits(LIMITS);
+    for (const [index, value] of values.entries()) {
+      const metrics = { currentA: 50, [input]: value };
+      await sendSamples(buildSeries(device, index * 1000, index * 1000 + 995, metrics));
+    }
+    return fetchAlerts(device, type);
+  }
+
+  it('is raised and cleared by the samples that complete the durations', async () => {
+    expect(await reportValues([raise.value, clear.value])).toMatchObject([
+      { raisedAt: getTimestamp(raise.seconds), clearedAt: getTimestamp(1000 + clear.seconds) },
+    ]);
+  });
+
+  it('is not raised just short of the threshold', async () => {
+    expect(await reportValues([raise.missValue])).toEqual([]);
+  });
+
+  it('is not cleared just short of the threshold', async () => {
+    expect(await reportValues([raise.value, clear.missValue])).toMatchObject([{ status: 'open' }]);
+  });
+
+  it('is not cleared by samples without its input', async () => {
+    expect(await reportValues([raise.value, undefined])).toMatchObject([{ status: 'open' }]);
+  });
+});
+
+describe('conditions', () => {
+  it('stores the measured value and the threshold', async () => {
+    const device = await createDeviceWithLimits(LIMITS);
+
+    await sendSamples(buildSeries(device, 0, 10, { currentA: 131.7 }));
+
+    expect(await fetchAlerts(device)).toMatchObject([{ measuredValue: 131.7, limitValue: 120 }]);
+  });
+
+  it.each([
+    ['stopped', 0.9],
+    ['unknown', undefined],
+  ])(
+    'raises nothing for zero pressure and frequency while the motor is %s',
+    async (_, currentA) => {
+      const device = await createDeviceWithLimits(LIMITS);
+
+      await sendSamples(buildSeries(device, 0, 600, { currentA, pressureBar: 0, freqHz: 0 }));
+
+      expect(await fetchAlerts(device)).toEqual([]);
+    },
+  );
+
+  it('clears low_freq but not low_air when the motor stops', async () => {
+    const device = await createDeviceWithLimits(LIMITS);
+    await sendSamples(buildSeries(device, 0, 300, { currentA: 50, pressureBar: 4, freqHz: 10 }));
+
+    await sendSamples(buildSeries(device, 305, 365, { currentA: 0, pressureBar: 0 }));
+
+    expect(await fetchAlerts(device)).toMatchObject([
+      { type: 'low_freq', status: 'cleared' },
+      { type: 'low_air', status: 'open' },
+    ]);
+  });
+
+  it('combines current and pressure from separate samples', async () => {
+    const device = await createDeviceWithLimits(LIMITS);
+
+    await sendSamples([
+      ...buildSeries(device, 0, 300, { currentA: 50 }),
+      ...buildSeries(device, 1, 301, { pressureBar: 4 }),
+    ]);
+
+    expect(await fetchAlerts(device)).toMatchObject([
+      { type: 'low_air', raisedAt: getTimestamp(301) },
+    ]);
+  });
+
+  it('runs no rule whose limit is not set', async () => {
+    const device = await createDeviceWithLimits({ highTempC: null });
+
+    await sendSamples(
+      buildSeries(device, 0, 600, { tempC: 200, currentA: 900, pressureBar: 0, freqHz: 0 }),
+    );
+
+    expect(await fetchAlerts(device)).toEqual([]);
+  });
+});
+
+describe('timers', () => {
+  it.each([
+    [120, 1],
+    [121, 0],
+  ])('with hot samples %i s apart raises %i alerts', async (gapSeconds, expectedCount) => {
+    const device = await createDevice();
+
+    await sendSamples([buildSample(device, 0, HOT), buildSample(device, gapSeconds, HOT)]);
+
+    expect(await fetchAlerts(device)).toHaveLength(expectedCount);
+  });
+
+  it('restarts after a gap in its own input while other metrics continue', async () => {
+    const device = await createDevice();
+
+    await sendSamples([
+      buildSample(device, 0, HOT),
+      ...buildSeries(device, 5, 195, { pressureBar: 7 }),
+      buildSample(device, 200, HOT),
+    ]);
+
+    expect(await fetchAlerts(device)).toEqual([]);
+  });
+
+  it('restarts at a normal sample', async () => {
+    const device = await createDevice();
+
+    await sendSamples([...buildSeries(device, 0, 20, HOT), buildSample(device, 7, { tempC: 80 })]);
+
+    expect(await fetchAlerts(device)).toMatchObject([{ raisedAt: getTimestamp(20) }]);
+  });
+
+  it('ignores samples older than lastSeenAt', async () => {
+    const device = await createDevice();
+    await sendSamples([buildSample(device, 600)]);
+
+    await sendSamples(buildSeries(device, 0, 60, { ...HOT, faultCode: 'E12' }));
+
+    expect(await fetchAlerts(device)).toEqual([]);
+  });
+});
+
+describe('faults', () => {
+  function buildFaultSamples(device, faultCodes) {
+    return faultCodes.map((faultCode, index) => buildSample(device, index * 5, { faultCode }));
+  }
+
+  it.each([
+    [null, 'cleared'],
+    [0, 'cleared'],
+    ['0', 'cleared'],
+    ['', 'cleared'],
+    [undefined, 'open'],
+  ])('leaves a fault followed by the code %j %s', async (faultCode, status) => {
+    const device = await createDevice();
+
+    await sendSamples(buildFaultSamples(device, ['E12', faultCode]));
+
+    expect(await fetchAlerts(device)).toMatchObject([{ faultCode: 'E12', status }]);
+  });
+
+  it('replaces the alert when another code is reported', async () => {
+    const device = await createDevice();
+
+    await sendSamples(buildFaultSamples(device, ['E12', 'E12', 7]));
+
+    expect(await fetchAlerts(device)).toMatchObject([
+      { faultCode: 'E12', status: 'cleared' },
+      { faultCode: '7', status: 'open' },
+    ]);
+  });
+
+  it('raises nothing again when a gateway with a fast clock resends a batch', async () => {
+    const device = await createDevice();
+    const samples = buildFaultSamples(device, ['E12', null]);
+    setCurrentTime(getTimestamp(-180));
+
+    await sendSamples(samples);
+    await sendSamples(samples);
+
+    expect(await fetchAlerts(device)).toHaveLength(1);
+  });
+});
+
+describe('run hours', () => {
+  async function createDeviceDueAt(nextServiceRunHours) {
+    const device = await createDevice();
+    await context.database
+      .updateTable('devices')
+      .set({ nextServiceRunHours })
+      .where('id', '=', device.id)
+      .execute();
+    return device;
+  }
+
+  it('raises a maintenance alert 200 h before the next service', async () => {
+    const device = await createDeviceDueAt(4000);
+
+    await sendSamples([buildSample(device, 0, { runHours: 3799.9 })]);
+    await sendSamples([buildSample(device, 5, { runHours: 3800 })]);
+
+    expect(await fetchAlerts(device)).toMatchObject([
+      { type: 'maintenance', status: 'open', measuredValue: 3800, limitValue: 4000 },
+    ]);
+  });
+
+  it('clears the alert when a wrong reading is corrected', async () => {
+    const device = await createDeviceDueAt(4000);
+
+    await sendSamples([buildSample(device, 0, { runHours: 65_535 })]);
+    await sendSamples([buildSample(device, 5, { runHours: 2100 })]);
+
+    expect(await fetchAlerts(device)).toMatchObject([{ status: 'cleared' }]);
+  });
+});
+
+describe('one alert per episode', () => {
+  it('holds for a value that hovers around its limit and is acknowledged midway', async () => {
+    const engineer = await createSignedInClient();
+    const device = await createDeviceWithLimits(LIMITS);
+    const samples = Array.from({ length: 200 }, (_, index) =>
+      buildSample(device, index * 5, { tempC: index % 20 < 4 ? 101 : 98 }),
+    );
+
+    await sendSamples(samples.slice(0, 100));
+    const [alert] = await fetchAlerts(device);
+    await engineer.post(`/alerts/${alert.id}/acknowledge`).send({ note: 'On my way' }).expect(200);
+    await sendSamples(samples.slice(100));
+
+    expect(await fetchAlerts(device)).toMatchObject([{ id: alert.id, status: 'acknowledged' }]);
+  });
+
+  it('holds when two servers receive the same batch at once', async () => {
+    const gateways = [fleetGateway, await connectToSecondServer()];
+    const device = await createDevice();
+    const samples = [...buildSeries(device, 0, 20, HOT), ...buildSeries(device, 25, 100)];
+
+    await Promise.all([...gateways, ...gateways].map((gateway) => sendSamples(samples, gateway)));
+
+    expect(await fetchAlerts(device)).toMatchObject([{ status: 'cleared' }]);
+  });
+
+  it("notifies once a user who is both the engineer and the customer's owner", async () => {
+    const client = await createSignedInClient({ roles: ['engineer', 'sales'] });
+    const customer = await createCustomer({ ownerUserId: client.user.id });
+    const device = await createDevice({
+      customerId: customer.id,
+      responsibleEngineerId: client.user.id,
+    });
+
+    await sendSamples(buildSeries(device, 0, 60, HOT));
+
+    expect((await client.get('/home')).body.unreadNotificationCount).toBe(1);
+  });
+});
+
+describe('batch boundaries', () => {
+  const stepArbitrary = fc.record({
+    gapSeconds: fc.constantFrom(0, 5, 30, 60, 100, 120, 121),
+    endsBatch: fc.boolean(),
+    metrics: fc.record({
+      tempC: fc.constantFrom(undefined, 90, 98, 104),
+      pressureBar: fc.constantFrom(undefined, 5, 5.5, 5.9, 7),
+      currentA: fc.constantFrom(undefined, 0, 90, 112, 125, 130),
+      freqHz: fc.constantFrom(undefined, 20, 25, 45),
+      inverterTempC: fc.constantFrom(undefined, 60, 85),
+      isAirFilterBlocked: fc.constantFrom(undefined, true, false),
+      faultCode: fc.constantFrom(undefined, null, 'E12', 'E07'),
+    }),
+  });
+
+  async function sendSteps(steps, gateways) {
+    const device = await createDeviceWithLimits(LIMITS);
+    const batches = [[]];
+    let offsetSeconds = 0;
+    for (const { gapSeconds, endsBatch, metrics } of steps) {
+      offsetSeconds += gapSeconds;
+      batches.at(-1).push(buildSample(device, offsetSeconds, metrics));
+      if (endsBatch) batches.push([]);
+    }
+    for (const [index, batch] of batches.entries()) {
+      await sendSamples(batch, gateways[index % gateways.length]);
+    }
+
+    const alerts = (await fetchAlerts(device)).map((alert) =>
+      [alert.raisedAt, alert.type, alert.faultCode, alert.measuredValue, alert.clearedAt].join(),
+    );
+    return { alerts: alerts.sort(), readings: (await fetchDevice(device)).readings };
+  }
+
+  it('change neither alerts nor readings, whichever server receives a batch', async () => {
+    const gateways = [fleetGateway, await connectToSecondServer()];
+    const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 60, size: 'max' });
+
+    await fc.assert(
+      fc.asyncProperty(stepsArbitrary, async (steps) => {
+        const unsplitSteps = steps.map((step) => ({ ...step, endsBatch: false }));
+
+        expect(await sendSteps(steps, gateways)).toEqual(await sendSteps(unsplitSteps, gateways));
+      }),
+      { numRuns: 40, seed: 1 },
+    );
+  });
+});
