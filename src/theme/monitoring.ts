@@ -1,0 +1,29 @@
+import { fontFamilies } from './typography';
+
+export const notificationSizes = { unreadDot: 8, bannerSlide: 24 } as const;
+
+export const timelineSizes = { marker: 28 } as const;
+
+export const parameterTableSizes = { codeColumn: 60 } as const;
+
+export const chartSizes = {
+  height: 184,
+  /** Holds the tooltip above the plot. */
+  topMargin: 28,
+  bottomMargin: 22,
+  /** Keeps the newest sample's marker inside the drawing. */
+  rightMargin: 8,
+  labelGap: 6,
+  /** The approximate width of one digit in `chartFont`. */
+  characterWidth: 7,
+  lineWidth: 2,
+  markerRadius: 4,
+  haloRadius: 8,
+  minLabelledGapWidth: 18,
+  timeTickSpacing: 64,
+  dashPattern: '4 4',
+} as const;
+
+export const chartFont = { fontFamily: fontFamilies.regular, fontSize: 11 } as const;
+
+export const chartOpacities = { area: 0.12, band: 0.18, halo: 0.25 } as const;
