@@ -23,10 +23,11 @@ export async function refreshScheduleAlerts(
 
   const { rows: missingAlerts } = await sql<Omit<NewAlert, 'raisedAt'>>`
     WITH conditions AS (
-      SELECT devices.id AS device_id, next_maintenance_at, next_service_run_hours, run_hours,
-        inspection_due_at,
+      SELECT devices.id AS device_id, next_maintenance_at, next_service_run_hours,
+        last_known_run_hours AS run_hours, inspection_due_at,
         next_maintenance_at <= ${getServiceDueThreshold(today)} AS is_due_by_date,
-        run_hours >= next_service_run_hours - ${SERVICE_NOTICE_RUN_HOURS} AS is_due_by_hours,
+        last_known_run_hours >= next_service_run_hours - ${SERVICE_NOTICE_RUN_HOURS}
+          AS is_due_by_hours,
         inspection_due_at <= ${addDays(today, INSPECTION_NOTICE_DAYS)} AS is_inspection_due
       FROM devices LEFT JOIN device_state USING (device_key)
     ), expected_alerts AS (
