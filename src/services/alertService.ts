@@ -5,6 +5,10 @@ export function fetchAlerts(query: ApiQuery<'listAlerts'>): Promise<Page<Alert>>
   return requestJson({ url: '/alerts', params: query });
 }
 
+export function fetchAlert(id: string): Promise<Alert> {
+  return requestJson({ url: buildPath`/alerts/${id}` });
+}
+
 export function fetchAlertCounts(query: ApiQuery<'countAlerts'>): Promise<AlertCounts> {
   return requestJson({ url: '/alerts/counts', params: query });
 }

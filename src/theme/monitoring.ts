@@ -14,16 +14,20 @@ export const chartSizes = {
   /** Keeps the newest sample's marker inside the drawing. */
   rightMargin: 8,
   labelGap: 6,
+  tickLength: 4,
+  /** From the vertical centre of a label to its baseline. */
+  baselineOffset: 4,
   /** The approximate width of one digit in `chartFont`. */
   characterWidth: 7,
   lineWidth: 2,
+  denseLineWidth: 1.5,
   markerRadius: 4,
   haloRadius: 8,
   minLabelledGapWidth: 18,
-  timeTickSpacing: 64,
+  timeTickSpacing: 54,
   dashPattern: '4 4',
 } as const;
 
 export const chartFont = { fontFamily: fontFamilies.regular, fontSize: 11 } as const;
 
-export const chartOpacities = { area: 0.12, band: 0.18, halo: 0.25 } as const;
+export const chartOpacities = { area: 0.12, band: 0.22, halo: 0.25 } as const;

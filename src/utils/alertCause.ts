@@ -1,21 +1,42 @@
-import type { Alert } from '../types/api';
+import type { Alert, AlertType } from '../types/api';
 import { ALERT_TYPES } from './alertTypes';
 import { formatDate } from './dates';
 import { formatNumber } from './numbers';
 import { joinDetails } from './text';
 
-function formatQuantity(value: number, unit: string | undefined): string {
-  return `${formatNumber(value, 1).replace(/\.0$/, '')} ${unit}`;
+export const CONTROLLER_CAUSE = 'Reported by the controller';
+
+/** "104" or "6.98": two decimals below 10, so that a pressure does not round to its own limit. */
+export function formatAlertNumber(value: number): string {
+  return formatNumber(value, Math.abs(value) < 10 ? 2 : 1).replace(/\.?0+$/, '');
+}
+
+/** "104 °C" */
+export function formatAlertValue(type: AlertType, value: number): string {
+  return `${formatAlertNumber(value)} ${ALERT_TYPES[type].unit}`;
+}
+
+export function getLimitLabel(type: AlertType): string {
+  return type === 'maintenance' ? 'Service at' : 'Limit';
+}
+
+/** Returns "104 °C" and "limit 100 °C". A part that the alert lacks is empty. */
+export function getAlertCauseParts({ type, measuredValue, limitValue, dueDate }: Alert): {
+  finding: string;
+  limit: string;
+} {
+  const limitLabel = getLimitLabel(type).toLowerCase();
+  return {
+    finding: joinDetails(
+      dueDate && `Due ${formatDate(dueDate)}`,
+      measuredValue !== null && formatAlertValue(type, measuredValue),
+    ),
+    limit: limitValue === null ? '' : `${limitLabel} ${formatAlertValue(type, limitValue)}`,
+  };
 }
 
 /** "104 °C · limit 100 °C" or "Due 19 Jan 2027" */
-export function describeAlertCause({ type, measuredValue, limitValue, dueDate }: Alert): string {
-  const { unit } = ALERT_TYPES[type];
-  const limitLabel = type === 'maintenance' ? 'service at' : 'limit';
-  const cause = joinDetails(
-    dueDate && `Due ${formatDate(dueDate)}`,
-    measuredValue !== null && formatQuantity(measuredValue, unit),
-    limitValue !== null && `${limitLabel} ${formatQuantity(limitValue, unit)}`,
-  );
-  return cause || 'Reported by the controller';
+export function describeAlertCause(alert: Alert): string {
+  const { finding, limit } = getAlertCauseParts(alert);
+  return joinDetails(finding, limit) || CONTROLLER_CAUSE;
 }

@@ -1,4 +1,4 @@
-import type { ActiveAlert, AlertType } from '../types/api';
+import type { ActiveAlert, AlertStatus, AlertType } from '../types/api';
 import type { Presentation } from '../types/presentation';
 import type { Metric } from './metrics';
 
@@ -50,6 +50,12 @@ export const ALERT_TYPES: Record<AlertType, AlertPresentation> = {
   filter_block: { label: 'Air-filter blockage', icon: 'funnel', tone: 'warning' },
   maintenance: { label: 'Maintenance reminder', icon: 'calendar', tone: 'info', unit: 'h' },
   inspection: { label: 'Inspection alert', icon: 'clipboard', tone: 'info' },
+};
+
+export const ALERT_STATUSES: Record<AlertStatus, Presentation> = {
+  open: { label: 'Open', icon: 'alert-circle', tone: 'error' },
+  acknowledged: { label: 'Acknowledged', icon: 'checkmark-circle', tone: 'info' },
+  cleared: { label: 'Cleared', icon: 'checkmark-done', tone: 'success' },
 };
 
 export function getAlertTitle(alert: Pick<ActiveAlert, 'type' | 'faultCode'>): string {

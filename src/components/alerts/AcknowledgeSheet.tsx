@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import * as Yup from 'yup';
-import { type AlertItem, useAcknowledgeAlert } from '../../hooks/alerts/useAlerts';
+import { useAcknowledgeAlert } from '../../hooks/alerts/useAlerts';
+import { useAlertTitle } from '../../hooks/alerts/useAlertTitle';
 import { useAcknowledgementDraftStore } from '../../stores/acknowledgementDraftStore';
+import type { AlertItem } from '../../utils/alertAcknowledgements';
 import { describeAlertCause } from '../../utils/alertCause';
-import { ALERT_TYPES, getAlertTitle } from '../../utils/alertTypes';
+import { ALERT_TYPES } from '../../utils/alertTypes';
 import { joinDetails } from '../../utils/text';
 import { CardHeader } from '../display/CardHeader';
 import { Form } from '../forms/Form';
@@ -22,6 +24,7 @@ type Props = { alert: AlertItem; onClose: () => void };
 
 export function AcknowledgeSheet({ alert, onClose }: Props): ReactElement {
   const acknowledgeAlert = useAcknowledgeAlert();
+  const title = useAlertTitle(alert);
   const { drafts, saveDraft, deleteDraft } = useAcknowledgementDraftStore();
   const draft = drafts.find(({ id }) => id === alert.id);
   const { icon, tone } = ALERT_TYPES[alert.type];
@@ -38,7 +41,7 @@ export function AcknowledgeSheet({ alert, onClose }: Props): ReactElement {
       <CardHeader
         icon={icon}
         tone={tone}
-        title={getAlertTitle(alert)}
+        title={title}
         subtitle={joinDetails(alert.serialNo, describeAlertCause(alert))}
       />
       <Form

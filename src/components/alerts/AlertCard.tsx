@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { usePermission } from '../../context/AccountContext';
-import type { AlertItem } from '../../hooks/alerts/useAlerts';
+import { useAlertTitle } from '../../hooks/alerts/useAlertTitle';
 import { useNow } from '../../hooks/useNow';
 import { colors } from '../../theme';
-import { describeAlertCause } from '../../utils/alertCause';
-import { ALERT_TYPES, getAlertTitle } from '../../utils/alertTypes';
+import { type AlertItem, needsAcknowledgement } from '../../utils/alertAcknowledgements';
+import { ALERT_TYPES } from '../../utils/alertTypes';
 import { formatAge } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { Button } from '../controls/Button';
@@ -14,13 +14,16 @@ import { Card } from '../display/Card';
 import { CardHeader } from '../display/CardHeader';
 import { Row } from '../layout/Flex';
 import { QueueStatusChip } from '../queue/QueueStatusChip';
+import { RejectionActions } from '../queue/RejectionActions';
 import { AcknowledgementNote } from './AcknowledgementNote';
+import { AlertCause } from './AlertCause';
 
 type Props = { alert: AlertItem; onPress: () => void; onAcknowledge: () => void };
 
 export function AlertCard({ alert, onPress, onAcknowledge }: Props): ReactElement {
   const now = useNow();
-  const canAcknowledge = usePermission('alerts.acknowledge') && alert.status === 'open';
+  const title = useAlertTitle(alert);
+  const canAcknowledge = usePermission('alerts.acknowledge') && needsAcknowledgement(alert);
   const { icon, tone } = ALERT_TYPES[alert.type];
 
   return (
@@ -29,7 +32,7 @@ export function AlertCard({ alert, onPress, onAcknowledge }: Props): ReactElemen
         <CardHeader
           icon={icon}
           tone={alert.status === 'cleared' ? 'neutral' : tone}
-          title={getAlertTitle(alert)}
+          title={title}
           subtitle={joinDetails(alert.serialNo, alert.companyName)}
           accessory={
             <AppText variant="caption" color={colors.textSecondary}>
@@ -39,13 +42,14 @@ export function AlertCard({ alert, onPress, onAcknowledge }: Props): ReactElemen
         />
       </Touchable>
       <Row isSpread>
-        <AppText>{describeAlertCause(alert)}</AppText>
+        <AlertCause alert={alert} />
         {alert.queueEntry && <QueueStatusChip entry={alert.queueEntry} />}
         {canAcknowledge && (
           <Button label="Acknowledge" variant="secondary" isCompact onPress={onAcknowledge} />
         )}
       </Row>
       <AcknowledgementNote alert={alert} />
+      {alert.queueEntry && <RejectionActions entry={alert.queueEntry} />}
     </Card>
   );
 }

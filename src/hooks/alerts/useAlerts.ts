@@ -1,61 +1,36 @@
 import { useMemo } from 'react';
 import { useCurrentUser, useOfflineQueue } from '../../context/AccountContext';
 import { fetchAlertCounts, fetchAlerts } from '../../services/alertService';
-import type { QueueEntry } from '../../sync/queue/types';
-import type { Alert, AlertCounts, ApiQuery, CurrentUser } from '../../types/api';
+import type { Alert, AlertCounts, ApiQuery } from '../../types/api';
+import {
+  adjustCounts,
+  type AlertFilter,
+  type AlertItem,
+  mergeEntries,
+} from '../../utils/alertAcknowledgements';
 import { useQueueEntries } from '../queue/useQueue';
 import { type PagedResource, type Resource, usePagedResource, useResource } from '../useResource';
 
-const REFRESH_INTERVAL_MS = 15_000;
+export const ALERT_REFRESH_INTERVAL_MS = 15_000;
+export const ALERT_LIST_KEY = ['alerts', 'list'];
 
-type AlertFilter = ApiQuery<'listAlerts'>;
-type AcknowledgementEntry = QueueEntry<'acknowledgeAlert'>;
-
-/** An alert with this user's unsent acknowledgement applied. */
-export type AlertItem = Alert & { queueEntry?: AcknowledgementEntry };
-
-function applyEntry(alert: Alert, queueEntry: AcknowledgementEntry, user: CurrentUser): AlertItem {
-  if (alert.ackAt !== null) return alert;
-  if (queueEntry.rejection) return { ...alert, queueEntry };
-  return {
-    ...alert,
-    queueEntry,
-    status: alert.status === 'open' ? 'acknowledged' : alert.status,
-    ackBy: user.id,
-    ackByName: user.name,
-    ackAt: queueEntry.createdAt,
-    ackNote: queueEntry.payload.note,
-  };
-}
-
-function matchesFilter(alert: Alert, filter: AlertFilter): boolean {
-  const keys = ['deviceId', 'type', 'status'] as const;
-  return keys.every((key) => filter[key] === undefined || filter[key] === alert[key]);
-}
-
-function mergeEntries(
-  alerts: Alert[],
-  entries: AcknowledgementEntry[],
-  user: CurrentUser,
-  filter: AlertFilter,
-): AlertItem[] {
-  const alertsById = new Map<string, AlertItem>(alerts.map((alert) => [alert.id, alert]));
-  for (const entry of entries) {
-    const alert = applyEntry(alertsById.get(entry.id) ?? entry.payload.alert, entry, user);
-    if (matchesFilter(alert, filter)) alertsById.set(alert.id, alert);
-    else alertsById.delete(alert.id);
-  }
-  return [...alertsById.values()].sort((a, b) => Date.parse(b.raisedAt) - Date.parse(a.raisedAt));
+/** The server's list, without unsent acknowledgements. */
+export function useAlertPages(
+  { deviceId, type, status }: AlertFilter,
+  enabled = true,
+): PagedResource<Alert> {
+  return usePagedResource({
+    queryKey: [...ALERT_LIST_KEY, { deviceId, type, status }],
+    fetchPage: (cursor) => fetchAlerts({ deviceId, type, status, cursor }),
+    refetchInterval: ALERT_REFRESH_INTERVAL_MS,
+    enabled,
+  });
 }
 
 export function useAlerts({ deviceId, type, status }: AlertFilter): PagedResource<AlertItem> {
   const user = useCurrentUser();
   const entries = useQueueEntries('acknowledgeAlert');
-  const alerts = usePagedResource({
-    queryKey: ['alerts', 'list', { deviceId, type, status }],
-    fetchPage: (cursor) => fetchAlerts({ deviceId, type, status, cursor }),
-    refetchInterval: REFRESH_INTERVAL_MS,
-  });
+  const alerts = useAlertPages({ deviceId, type, status });
 
   const data = useMemo(() => {
     const items = mergeEntries(alerts.data ?? [], entries, user, { deviceId, type, status });
@@ -66,11 +41,20 @@ export function useAlerts({ deviceId, type, status }: AlertFilter): PagedResourc
 }
 
 export function useAlertCounts(query: ApiQuery<'countAlerts'>): Resource<AlertCounts> {
-  return useResource({
+  const queue = useOfflineQueue();
+  const entries = useQueueEntries('acknowledgeAlert');
+  const counts = useResource({
     queryKey: ['alerts', 'counts', query],
-    queryFn: () => fetchAlertCounts(query),
-    refetchInterval: REFRESH_INTERVAL_MS,
+    queryFn: async () => {
+      // The queue refetches before it removes a sent entry, which must not then count twice.
+      const countedEntryId = queue.store.getState().sendingEntryId;
+      return { ...(await fetchAlertCounts(query)), countedEntryId };
+    },
+    refetchInterval: ALERT_REFRESH_INTERVAL_MS,
   });
+
+  const uncountedEntries = entries.filter(({ id }) => id !== counts.data?.countedEntryId);
+  return { ...counts, data: counts.data && adjustCounts(counts.data, uncountedEntries, query) };
 }
 
 export function useAcknowledgeAlert(): (alert: AlertItem, note: string) => Promise<void> {

@@ -1,11 +1,13 @@
 import type { ModuleRoute } from '../../navigation/types';
+import { AlertDetailScreen } from './AlertDetailScreen';
 import { AlertListScreen } from './AlertListScreen';
 
 export type AlertParams = {
   AlertList: { deviceId?: string } | undefined;
-  AlertDetail: { alertId: string };
+  AlertDetail: { alertId: string; sheet?: 'acknowledge' };
 };
 
 export const alertRoutes: ModuleRoute[] = [
   { name: 'AlertList', path: 'alerts', component: AlertListScreen },
+  { name: 'AlertDetail', path: 'alerts/:alertId', component: AlertDetailScreen },
 ];

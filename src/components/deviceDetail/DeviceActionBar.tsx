@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { usePermission } from '../../context/AccountContext';
+import { Button } from '../controls/Button';
+import { ButtonRow } from '../controls/ButtonRow';
+import { BottomBar } from '../layout/BottomBar';
+
+type Props = { deviceId: string };
+
+export function DeviceActionBar({ deviceId }: Props): ReactElement | null {
+  const navigation = useNavigation();
+  const canLogDefect = usePermission('defects.write');
+  const canStartReport = usePermission('reports.write');
+  if (!canLogDefect && !canStartReport) return null;
+
+  return (
+    <BottomBar>
+      <ButtonRow>
+        {canLogDefect && (
+          <Button
+            label="Log defect"
+            icon="camera"
+            variant="secondary"
+            onPress={() => navigation.navigate('DefectForm', { deviceId })}
+          />
+        )}
+        {canStartReport && (
+          <Button
+            label="Start report"
+            icon="document-text"
+            onPress={() => navigation.navigate('ReportForm', { deviceId })}
+          />
+        )}
+      </ButtonRow>
+    </BottomBar>
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useCurrentUser } from '../../context/AccountContext';
+import type { Device, DeviceSummary } from '../../types/api';
+import { LinkRow } from '../display/LinkRow';
+import { RowGroup } from '../display/RowGroup';
+
+type Props = { summary: DeviceSummary; device: Device | undefined };
+
+export function DeviceLinks({ summary, device }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { permissions } = useCurrentUser();
+  const { id: deviceId, qrCode, model } = summary;
+  const customerId = device?.customerId ?? null;
+  const activeAlertCount = device?.activeAlerts.length;
+
+  return (
+    <RowGroup>
+      {summary.isNewSeries && (
+        <LinkRow
+          label="Inverter parameters"
+          icon="pulse"
+          tone="violet"
+          onPress={() => navigation.navigate('InverterParams', { deviceId })}
+        />
+      )}
+      {permissions.includes('alerts.read') && (
+        <LinkRow
+          label="Alerts"
+          icon="warning"
+          tone="error"
+          value={activeAlertCount ? `${activeAlertCount} active` : undefined}
+          onPress={() => navigation.navigate('AlertList', { deviceId })}
+        />
+      )}
+      {permissions.includes('reports.read') && (
+        <LinkRow
+          label="Reports"
+          icon="document-text"
+          tone="orange"
+          onPress={() => navigation.navigate('ReportList', { deviceId })}
+        />
+      )}
+      {permissions.includes('defects.read') && (
+        <LinkRow
+          label="Defects"
+          icon="camera"
+          tone="warning"
+          onPress={() => navigation.navigate('DefectList', { deviceId })}
+        />
+      )}
+      {permissions.includes('orders.read') && (
+        <LinkRow
+          label="Service orders"
+          icon="construct"
+          tone="violet"
+          onPress={() => navigation.navigate('OrderList', { deviceId })}
+        />
+      )}
+      {permissions.includes('quality.read') && (
+        <LinkRow
+          label="Quality file"
+          icon="ribbon"
+          tone="success"
+          onPress={() => navigation.navigate('QualityFile', { qrCode })}
+        />
+      )}
+      <LinkRow
+        label="Manuals"
+        icon="book"
+        tone="info"
+        value={model}
+        onPress={() => navigation.navigate('ManualList', { model })}
+      />
+      {permissions.includes('customers.manage') && customerId !== null && (
+        <LinkRow
+          label="Customer"
+          icon="people"
+          tone="teal"
+          onPress={() => navigation.navigate('CustomerDetail', { customerId })}
+        />
+      )}
+      {permissions.includes('devices.commission') && (
+        <LinkRow
+          label="Commissioning"
+          icon="flag"
+          tone="teal"
+          onPress={() => navigation.navigate('Commissioning', { deviceId })}
+        />
+      )}
+    </RowGroup>
+  );
+}
