@@ -1,10 +1,16 @@
 import type { ModuleRoute } from '../../navigation/types';
+import { MachineStockScreen } from './MachineStockScreen';
+import { PostTreatmentStockScreen } from './PostTreatmentStockScreen';
 
 export type StockParams = {
   MachineStock: undefined;
   PostTreatmentStock: undefined;
 };
 
-export const machineStockRoutes: ModuleRoute[] = [];
+export const machineStockRoutes: ModuleRoute[] = [
+  { name: 'MachineStock', path: 'stock/machines', component: MachineStockScreen },
+];
 
-export const postTreatmentStockRoutes: ModuleRoute[] = [];
+export const postTreatmentStockRoutes: ModuleRoute[] = [
+  { name: 'PostTreatmentStock', path: 'stock/post-treatment', component: PostTreatmentStockScreen },
+];

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useToday } from '../../hooks/useNow';
+import type { CustomerOverview } from '../../types/api';
+import { formatDate } from '../../utils/dates';
+import { describeDueDate } from '../../utils/deviceStatus';
+import { joinDetails } from '../../utils/text';
+import { InfoRow } from '../display/InfoRow';
+import { RowGroup } from '../display/RowGroup';
+import { PhoneRow } from './PhoneRow';
+
+type Props = { customer: CustomerOverview };
+
+export function CustomerContactCard({ customer }: Props): ReactElement {
+  const today = useToday();
+  const { nextActionDate } = customer;
+  const isDue = nextActionDate !== null && nextActionDate <= today;
+
+  return (
+    <RowGroup>
+      <PhoneRow phone={customer.contactPhone} />
+      <InfoRow
+        icon={isDue ? 'alarm' : 'calendar'}
+        tone={isDue ? 'error' : 'violet'}
+        label="Next action"
+        value={
+          nextActionDate === null
+            ? 'None planned'
+            : joinDetails(formatDate(nextActionDate), describeDueDate(nextActionDate, today))
+        }
+      />
+    </RowGroup>
+  );
+}

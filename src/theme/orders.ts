@@ -1,0 +1,1 @@
+export const orderSizes = { ownerFilter: 132 } as const;
