@@ -38,7 +38,7 @@ export function createRuntime(platform: PlatformAdapters): Runtime {
   function handleUserChange(): void {
     const userId = getSessionUserId();
     queue?.close();
-    queue = userId ? openOfflineQueue(userId, createEntrySender(queryClient)) : null;
+    queue = userId ? openOfflineQueue(userId, createEntrySender(queryClient), platform) : null;
     synchronizeWithServer();
   }
 

@@ -11,6 +11,7 @@ import { Card } from '../display/Card';
 import { CardHeader } from '../display/CardHeader';
 import { QueueStatusChip } from './QueueStatusChip';
 import { RejectionActions } from './RejectionActions';
+import { UploadProgress } from './UploadProgress';
 
 type Props = { entry: QueueEntry };
 
@@ -29,6 +30,7 @@ export function QueueEntryCard({ entry }: Props): ReactElement {
       <AppText variant="caption" color={colors.textSecondary}>
         {joinDetails(formatDateTime(entry.createdAt), isBlocked && 'Waits for a failed item above')}
       </AppText>
+      <UploadProgress entry={entry} />
       <RejectionActions entry={entry} />
     </Card>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useOfflineQueue } from '../../context/AccountContext';
 import type { RootNavigation } from '../../navigation/types';
-import { describeRejection, openOperationEditor } from '../../sync/operations/registry';
+import { describeEntryFailure, openOperationEditor } from '../../sync/operations/registry';
 import type { QueueEntry } from '../../sync/queue/types';
 import { describeError } from '../../utils/errorMessages';
 import { Button } from '../controls/Button';
@@ -19,7 +19,8 @@ export function RejectionActions({ entry }: Props): ReactElement | null {
   const queue = useOfflineQueue();
   // An id instead of a flag, because a recycled list row can receive another entry.
   const [discardedEntryId, setDiscardedEntryId] = useState<string | null>(null);
-  if (entry.rejection === null) return null;
+  const failureMessage = describeEntryFailure(entry);
+  if (failureMessage === null) return null;
 
   function handleRetry(): void {
     queue.retryEntry(entry.id).catch((error) => showToast(describeError(error)));
@@ -27,7 +28,7 @@ export function RejectionActions({ entry }: Props): ReactElement | null {
 
   return (
     <>
-      <FieldMessage tone="error" message={describeRejection(entry.type, entry.rejection)} />
+      <FieldMessage tone="error" message={failureMessage} />
       <ButtonRow>
         <Button
           label="Edit"

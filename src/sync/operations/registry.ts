@@ -1,9 +1,18 @@
 import type { QueryKey } from '@tanstack/react-query';
 import type { RootNavigation } from '../../navigation/types';
+import type { FileStore } from '../../platform/fileStore';
 import { ApiError } from '../../services/apiError';
+import type { UploadedAttachment } from '../../types/media';
 import type { Presentation } from '../../types/presentation';
 import { describeError } from '../../utils/errorMessages';
-import type { Operation, OperationDefinitions, OperationType, Rejection } from '../queue/types';
+import { describeAttachmentRejection } from '../queue/rejections';
+import type {
+  Operation,
+  OperationDefinitions,
+  OperationType,
+  QueueEntry,
+  Rejection,
+} from '../queue/types';
 import { alertOperations, type AlertPayloads } from './alertOperations';
 import { defectOperations, type DefectPayloads } from './defectOperations';
 import { followUpOperations, type FollowUpPayloads } from './followUpOperations';
@@ -31,8 +40,16 @@ export function getOrderingKey<Type extends OperationType>(operation: Operation<
 
 export function sendOperation<Type extends OperationType>(
   operation: Operation<Type>,
+  attachments: UploadedAttachment[],
 ): Promise<{ id: string }> {
-  return DEFINITIONS[operation.type].send(operation.payload);
+  return DEFINITIONS[operation.type].send(operation.payload, attachments);
+}
+
+export async function deleteOperationDraft<Type extends OperationType>(
+  operation: Operation<Type>,
+  files: FileStore,
+): Promise<void> {
+  await DEFINITIONS[operation.type].deleteDraft?.(operation.payload, files);
 }
 
 export function getRecordQueryKey<Type extends OperationType>(
@@ -52,6 +69,12 @@ export function describeRejection(type: OperationType, rejection: Rejection): st
     DEFINITIONS[type].describeRejection?.(rejection) ??
     describeError(new ApiError('http', rejection.status, rejection.problem))
   );
+}
+
+/** Returns why `entry` failed, in the user's words, or null if it has not failed. */
+export function describeEntryFailure(entry: QueueEntry): string | null {
+  if (entry.rejection === null) return null;
+  return describeAttachmentRejection(entry) ?? describeRejection(entry.type, entry.rejection);
 }
 
 export function openOperationEditor<Type extends OperationType>(

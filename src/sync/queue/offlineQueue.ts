@@ -1,11 +1,14 @@
+import type { AttachmentAdapters } from './attachmentFiles';
+import { createAttachmentUploader } from './attachmentUploader';
+import type { EntrySender } from './entrySender';
 import { createQueueStore, type QueueStore } from './queueStore';
-import { createQueueWorker, type EntrySender } from './queueWorker';
-import type { Operation } from './types';
+import { createQueueWorker } from './queueWorker';
+import type { NewOperation } from './types';
 
 export type OfflineQueue = {
   store: QueueStore;
   /** Resolves once the operation is stored. Reusing a rejected entry's id replaces that entry. */
-  enqueue: (operation: Operation) => Promise<void>;
+  enqueue: (operation: NewOperation) => Promise<void>;
   /** Sends every waiting entry now. */
   flush: () => Promise<void>;
   retryEntry: (id: string) => Promise<void>;
@@ -14,9 +17,16 @@ export type OfflineQueue = {
 };
 
 /** Opens the queue of the signed-in user and starts sending its stored entries. */
-export function openOfflineQueue(userId: string, sendEntry: EntrySender): OfflineQueue {
-  const store = createQueueStore(userId);
-  const worker = createQueueWorker(store, sendEntry);
+export function openOfflineQueue(
+  userId: string,
+  sendEntry: EntrySender,
+  adapters: AttachmentAdapters,
+): OfflineQueue {
+  const store = createQueueStore(userId, adapters.files);
+  const uploadAttachments = createAttachmentUploader(store, adapters);
+  const worker = createQueueWorker(store, async (entry, signal) =>
+    sendEntry(entry, await uploadAttachments(entry, signal), signal),
+  );
 
   async function flush(): Promise<void> {
     const { isLoaded, hasReadError } = store.getState();

@@ -1,11 +1,8 @@
-import { hasStatus, isRejection } from '../../services/apiError';
 import { listSendableEntries } from './ordering';
 import type { QueueStore } from './queueStore';
+import { findRejection } from './rejections';
 import { createRetrySchedule } from './retrySchedule';
 import type { QueueEntry } from './types';
-
-/** Sends one entry. After `signal` aborts it must start no request: the session has changed. */
-export type EntrySender = (entry: QueueEntry, signal: AbortSignal) => Promise<void>;
 
 export type QueueWorker = {
   /** Sends the entries whose backoff has elapsed. */
@@ -15,7 +12,10 @@ export type QueueWorker = {
   stop: () => void;
 };
 
-export function createQueueWorker(store: QueueStore, sendEntry: EntrySender): QueueWorker {
+export function createQueueWorker(
+  store: QueueStore,
+  sendEntry: (entry: QueueEntry, signal: AbortSignal) => Promise<void>,
+): QueueWorker {
   const retrySchedule = createRetrySchedule();
   const abortController = new AbortController();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -25,9 +25,10 @@ export function createQueueWorker(store: QueueStore, sendEntry: EntrySender): Qu
     try {
       await sendEntry(entry, abortController.signal);
     } catch (error) {
-      // A 401 ends the session, which stops this worker until the same user signs in.
-      if (!isRejection(error) || hasStatus(error, 401)) throw error;
-      return store.setRejection(entry.id, { status: error.status, problem: error.problem });
+      const rejection = findRejection(error);
+      // A stopped worker must not write an entry that its successor may have sent and removed.
+      if (rejection === null || abortController.signal.aborted) throw error;
+      return store.setRejection(entry.id, rejection);
     }
     await store.removeEntry(entry.id);
   }
@@ -35,7 +36,7 @@ export function createQueueWorker(store: QueueStore, sendEntry: EntrySender): Qu
   async function processEntry(entry: QueueEntry): Promise<void> {
     store.setState({ sendingEntryId: entry.id });
     await deliverEntry(entry).catch(() => retrySchedule.recordFailure(entry.id));
-    store.setState({ sendingEntryId: null });
+    store.setState({ sendingEntryId: null, activeUpload: null });
     sendDueEntries();
   }
 

@@ -1,0 +1,9 @@
+export const mediaSizes = {
+  thumbnail: { small: 56, regular: 68 },
+  recordButton: 76,
+  recordSymbol: 58,
+  stopSymbol: 30,
+  recordRing: 4,
+} as const;
+
+export const mediaAspectRatios = { square: 1, wide: 16 / 10 } as const;
