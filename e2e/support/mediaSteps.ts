@@ -29,3 +29,23 @@ export async function recordVideo(page, subject) {
   await pressButton(page, 'Stop recording');
   await page.getByRole('button', { name: `Video of ${subject}`, exact: true }).waitFor();
 }
+
+/** Moves each finger from its `x` and `y` by its `distanceX` and `distanceY`, all at once. */
+export async function dragFingers(page, fingers) {
+  const stepCount = 10;
+  const devtools = await page.context().newCDPSession(page);
+  for (let step = 0; step <= stepCount; step += 1) {
+    await devtools.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: fingers.map(({ x, y, distanceX = 0, distanceY = 0 }) => ({
+        x: x + (distanceX * step) / stepCount,
+        y: y + (distanceY * step) / stepCount,
+      })),
+    });
+  }
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+export function doubleTap(page, { x, y }) {
+  return page.mouse.dblclick(x, y);
+}

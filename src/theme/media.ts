@@ -6,4 +6,4 @@ export const mediaSizes = {
   recordRing: 4,
 } as const;
 
-export const mediaAspectRatios = { square: 1, wide: 16 / 10 } as const;
+export const mediaAspectRatios = { regular: 4 / 3, wide: 16 / 10 } as const;

@@ -11,10 +11,10 @@ import { FieldMessage } from '../forms/FieldMessage';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
 import { showToast } from '../states/toast';
 
-type Props = { entry: QueueEntry };
+type Props = { entry: QueueEntry; onDiscard?: () => void };
 
 /** Why the server refused `entry`, with Edit, Retry and Discard. Renders nothing otherwise. */
-export function RejectionActions({ entry }: Props): ReactElement | null {
+export function RejectionActions({ entry, onDiscard }: Props): ReactElement | null {
   const navigation = useNavigation<RootNavigation>();
   const queue = useOfflineQueue();
   // An id instead of a flag, because a recycled list row can receive another entry.
@@ -50,7 +50,7 @@ export function RejectionActions({ entry }: Props): ReactElement | null {
           message="The server doesn't have it, so it will be deleted for good."
           confirmLabel="Discard item"
           isDestructive
-          onConfirm={() => queue.discardEntry(discardedEntryId)}
+          onConfirm={() => queue.discardEntry(discardedEntryId).then(onDiscard)}
           onClose={() => setDiscardedEntryId(null)}
         />
       )}

@@ -48,7 +48,7 @@ export function useMediaCapture({ recordKey, onCapture }: Options): MediaCapture
   const platform = usePlatform();
   const { media, files } = platform;
   const [step, setStep] = useState<CaptureStep | null>(null);
-  const [busySlot, setBusySlot] = useState<string | null>(null);
+  const [runningRequests, setRunningRequests] = useState<CaptureRequest[]>([]);
   const { target, isLoaded: isTargetLoaded } = useCaptureTarget();
 
   /** Returns why `file` is refused, or null if it was added. */
@@ -105,7 +105,7 @@ export function useMediaCapture({ recordKey, onCapture }: Options): MediaCapture
     task: () => Promise<CaptureStep | null>,
   ): Promise<void> {
     setStep(null);
-    setBusySlot(request.slot);
+    setRunningRequests((requests) => [...requests, request]);
     if (step !== null) await waitForModalDismissal();
     try {
       const nextStep = await task();
@@ -114,7 +114,7 @@ export function useMediaCapture({ recordKey, onCapture }: Options): MediaCapture
     } catch {
       showFailure(request);
     }
-    setBusySlot((slot) => (slot === request.slot ? null : slot));
+    setRunningRequests((requests) => requests.filter((other) => other !== request));
   }
 
   function showFailure(request: CaptureRequest): void {
@@ -140,7 +140,7 @@ export function useMediaCapture({ recordKey, onCapture }: Options): MediaCapture
 
   return {
     step,
-    busySlot,
+    busySlot: runningRequests.at(-1)?.slot ?? null,
     openSourceSheet: (request) => {
       Keyboard.dismiss();
       setStep({ name: 'choosing', request });
