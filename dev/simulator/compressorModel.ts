@@ -7,7 +7,7 @@ import { findIncident, type Incident, type SimulatedDevice } from './scenario';
 const INCIDENT_RAMP_MS = 2 * MINUTE_MS;
 const PEAK_DEMAND_HOUR = 14;
 
-export type AnalogReadings = Record<
+type AnalogReadings = Record<
   'pressureBar' | 'tempC' | 'currentFraction' | 'freqHz' | 'inverterTempC',
   number
 >;

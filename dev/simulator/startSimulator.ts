@@ -52,7 +52,12 @@ async function runSimulation(gateway: SimulatorGateway, resumeTime: number): Pro
 
 /** Fills the period since the last run, then sends live samples until the process exits. */
 export async function startSimulator(serverUrl: string): Promise<void> {
-  const admin = await openApiSession(serverUrl, TEST_LOGINS.admin);
-  const gateway = await openSimulatorGateway(serverUrl, admin.call);
-  void runSimulation(gateway, await fetchResumeTime(admin.call));
+  try {
+    const admin = await openApiSession(serverUrl, TEST_LOGINS.admin);
+    const gateway = await openSimulatorGateway(serverUrl, admin.call);
+    void runSimulation(gateway, await fetchResumeTime(admin.call));
+  } catch (error) {
+    // The rest of the demo stays usable, for example after the admin's password was changed.
+    console.warn(`The simulator did not start; --reset restores the demo data: ${String(error)}`);
+  }
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { alertJobs } from '../src/modules/alerts/jobs.ts';
 import { createCustomer, createDevice, createSignedInClient } from './support/factories.ts';
 import { context, setCurrentTime } from './support/server.ts';
 import {
@@ -256,6 +257,16 @@ describe('run hours', () => {
     expect(await fetchAlerts(device)).toMatchObject([
       { type: 'maintenance', status: 'open', measuredValue: 3800, limitValue: 4000 },
     ]);
+  });
+
+  it('keeps the alert when the gateway stops reporting run hours', async () => {
+    const device = await createDeviceDueAt(4000);
+    await sendSamples([buildSample(device, 0, { runHours: 3900 })]);
+
+    await sendSamples([buildSample(device, 600, { tempC: 80 })]);
+    await alertJobs[0].run(context);
+
+    expect(await fetchAlerts(device)).toMatchObject([{ status: 'open' }]);
   });
 
   it('clears the alert when a wrong reading is corrected', async () => {
