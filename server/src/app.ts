@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import type { Context } from './context.ts';
 import { handleError } from './http/error-handler.ts';
+import { shedExcessLoad } from './http/load-shedding.ts';
 import { createRouter } from './http/router.ts';
 import { routes } from './routes.ts';
 
@@ -17,10 +18,13 @@ export function createApp(context: Context): Express {
   app.use(
     pinoHttp({
       logger,
+      customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
       wrapSerializers: false,
       // Headers carry tokens and query strings carry customer data, so neither is logged.
       serializers: {
         req: (request: Request) => ({ method: request.method, path: request.path }),
+        // A database error's other properties can hold row values.
+        err: (error: Error) => ({ message: error.message, stack: error.stack }),
         res: (response: Response) => ({ statusCode: response.statusCode }),
       },
     }),
@@ -28,6 +32,7 @@ export function createApp(context: Context): Express {
   app.use(helmet());
   app.use(compression({ level: 1 }));
   app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['ETag', 'Retry-After'] }));
+  app.use(shedExcessLoad());
   app.use(createRouter(context, routes));
   app.use(handleError);
   return app;

@@ -2,6 +2,7 @@ import { STATUS_CODES } from 'node:http';
 import type { NextFunction, Request, Response } from 'express';
 import pg from 'pg';
 import { z } from 'zod';
+import { findOutageProblem } from './outages.ts';
 import {
   PayloadTooLargeError,
   ProblemError,
@@ -33,19 +34,23 @@ function convertToProblem(error: unknown): ProblemError {
     return new ProblemError(clientError.status, 'malformed_request', `Request refused: ${reason}`);
   }
 
-  return new ProblemError(500, 'internal_error', 'The server failed to process the request');
+  return (
+    findOutageProblem(error) ??
+    new ProblemError(500, 'internal_error', 'The server failed to process the request')
+  );
 }
 
 export function handleError(
   error: unknown,
-  request: Request,
+  _request: Request,
   response: Response,
   next: NextFunction,
 ): void {
   if (response.headersSent) return next(error);
 
   const problem = convertToProblem(error);
-  if (problem.status === 500) request.log.error({ err: error }, 'request failed');
+  // pino-http logs response.err with the request.
+  if (problem.status >= 500 && error instanceof Error) response.err = error;
   if (problem.status === 401) response.set('WWW-Authenticate', 'Bearer');
   if (problem instanceof RetryLaterError) {
     response.set('Retry-After', String(problem.retryAfterSeconds));

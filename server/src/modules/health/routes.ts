@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { RetryLaterError } from '../../http/problems.ts';
 import { sendJson } from '../../http/responses.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { allowAnonymous } from '../auth/guards.ts';
@@ -14,11 +13,7 @@ export const healthRoutes: Route[] = [
     guard: allowAnonymous(),
     response: sendJson(z.object({ status: z.literal('ok') })),
     handle: async ({ context }) => {
-      try {
-        await sql`SELECT 1`.execute(context.database);
-      } catch {
-        throw new RetryLaterError(503, 'database_unavailable', 'The database is unreachable', 5);
-      }
+      await sql`SELECT 1`.execute(context.database);
       return { status: 'ok' as const };
     },
   }),
