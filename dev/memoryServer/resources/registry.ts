@@ -5,7 +5,7 @@ import { type CustomerRecords, customerResource } from './customerResource';
 import { type DefectRecords, defectResource } from './defectResource';
 import { type DeviceRecords, deviceResource } from './deviceResource';
 import { type FilingRecords, filingResource } from './filingResource';
-import { type HomeRecords, homeResource } from './homeResource';
+import { homeHandlers } from './homeHandlers';
 import { type MediaRecords, mediaResource } from './mediaResource';
 import { type NearbyRecords, nearbyResource } from './nearbyResource';
 import { type NotificationRecords, notificationResource } from './notificationResource';
@@ -24,7 +24,6 @@ export interface MemoryRecords
     DefectRecords,
     DeviceRecords,
     FilingRecords,
-    HomeRecords,
     MediaRecords,
     NearbyRecords,
     NotificationRecords,
@@ -43,7 +42,6 @@ export function createRecords(): MemoryRecords {
     ...defectResource.createRecords(),
     ...deviceResource.createRecords(),
     ...filingResource.createRecords(),
-    ...homeResource.createRecords(),
     ...mediaResource.createRecords(),
     ...nearbyResource.createRecords(),
     ...notificationResource.createRecords(),
@@ -63,7 +61,7 @@ export const handlers: Handlers = {
   ...defectResource.handlers,
   ...deviceResource.handlers,
   ...filingResource.handlers,
-  ...homeResource.handlers,
+  ...homeHandlers,
   ...mediaResource.handlers,
   ...nearbyResource.handlers,
   ...notificationResource.handlers,

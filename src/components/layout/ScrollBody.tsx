@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { spacing } from '../../theme';
 
-type Props = ScrollViewProps & { onRefresh?: () => Promise<unknown> };
+type Props = ScrollViewProps & { ref?: Ref<ScrollView>; onRefresh?: () => Promise<unknown> };
 
 /** The scrolling column of cards on a detail screen. */
 export function ScrollBody({ onRefresh, ...scrollViewProps }: Props): ReactElement {

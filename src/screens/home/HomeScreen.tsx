@@ -1,8 +1,11 @@
+import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DueFollowUpsCard } from '../../components/customers/DueFollowUpsCard';
 import { Banner } from '../../components/display/Banner';
 import { TileGrid } from '../../components/display/TileGrid';
 import { HomeHeader } from '../../components/home/HomeHeader';
+import { ServiceDueCard } from '../../components/home/ServiceDueCard';
 import { Row } from '../../components/layout/Flex';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
@@ -21,7 +24,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const tiles = listModuleTiles(user).map((tile) => ({
     ...tile,
     caption: tile.getStatus?.({ summary }) || tile.description,
-    onPress: () => navigation.navigate(tile.routeName),
+    onPress: () => navigation.dispatch(CommonActions.navigate(tile.routeName)),
   }));
 
   return (
@@ -42,6 +45,15 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
               title="Couldn't load the counts. Retry"
               onPress={() => void refetch()}
             />
+          )}
+          {summary && (
+            <>
+              <DueFollowUpsCard
+                followUps={summary.dueFollowUps}
+                totalCount={summary.dueFollowUpCount}
+              />
+              <ServiceDueCard devices={summary.serviceDueDevices} />
+            </>
           )}
           <TileGrid tiles={tiles} />
         </ScrollBody>

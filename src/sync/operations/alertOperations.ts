@@ -13,6 +13,7 @@ export const alertOperations: OperationDefinitions<AlertPayloads> = {
   acknowledgeAlert: {
     getOrderingKey: ({ alert }) => `alert:${alert.id}`,
     send: ({ alert, note }) => acknowledgeAlert(alert.id, { note }),
+    getRecordQueryKey: ({ alert }) => ['alerts', 'detail', alert.id],
     describe: ({ alert }) => ({
       label: 'Alert acknowledgement',
       details: joinDetails(alert.serialNo, getAlertTitle(alert)),
@@ -20,6 +21,6 @@ export const alertOperations: OperationDefinitions<AlertPayloads> = {
       tone: 'error',
     }),
     openEditor: (navigation, { alert }) =>
-      navigation.navigate('AlertList', { deviceId: alert.deviceId }),
+      navigation.navigate('AlertDetail', { alertId: alert.id, sheet: 'acknowledge' }),
   },
 };

@@ -1,16 +1,15 @@
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
+import type { Tables } from '../../database/tables.ts';
 import { buildScopeFilter } from '../auth/scope.ts';
 import type { DeviceSummary } from '../devices/schemas.ts';
+import { getServiceDueThreshold } from '../devices/status.ts';
 import type { User } from '../users/schemas.ts';
 
-/** Lists the devices that `user` may read; those the user services or sells to come first. */
-export function listDeviceSummaries(
+function selectDeviceSummaries(
   database: Database,
   user: User,
-  limit: number,
-): Promise<DeviceSummary[]> {
-  const isOwnDevice = sql`${user.id} IN (devices.responsible_engineer_id, customers.owner_user_id)`;
+): SelectQueryBuilder<Tables, 'devices', DeviceSummary> {
   return database
     .selectFrom('devices')
     .leftJoin('customers', 'customers.id', 'devices.customerId')
@@ -24,8 +23,34 @@ export function listDeviceSummaries(
       'devices.lastMaintenanceAt',
       'devices.nextMaintenanceAt',
     ])
-    .where(buildScopeFilter(user, 'devices.read', 'devices.customerId'))
+    .where(buildScopeFilter(user, 'devices.read', 'devices.customerId'));
+}
+
+/** Lists the devices that `user` may read; those the user services or sells to come first. */
+export function listDeviceSummaries(
+  database: Database,
+  user: User,
+  limit: number,
+): Promise<DeviceSummary[]> {
+  const isOwnDevice = sql`${user.id} IN (devices.responsible_engineer_id, customers.owner_user_id)`;
+  return selectDeviceSummaries(database, user)
     .orderBy(sql`(${isOwnDevice}) IS TRUE`, 'desc')
+    .orderBy('devices.foldedSerialNo')
+    .limit(limit)
+    .execute();
+}
+
+/** Lists the devices of the customers that `user` owns whose maintenance is due, most urgent first. */
+export function listOwnServiceDueDevices(
+  database: Database,
+  user: User,
+  today: string,
+  limit: number,
+): Promise<DeviceSummary[]> {
+  return selectDeviceSummaries(database, user)
+    .where(sql.ref('customers.ownerUserId'), '=', user.id)
+    .where('devices.nextMaintenanceAt', '<=', getServiceDueThreshold(today))
+    .orderBy('devices.nextMaintenanceAt')
     .orderBy('devices.foldedSerialNo')
     .limit(limit)
     .execute();
