@@ -1,4 +1,12 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { type QueryClient, queryOptions } from '@tanstack/react-query';
+import { fetchReportTemplate } from '../../services/reportService';
+import { REFERENCE_KEY } from '../cache/queryCache';
 
-export const prefetchReportReference: (queryClient: QueryClient) => Promise<void> = () =>
-  Promise.resolve();
+export const reportTemplateQuery = queryOptions({
+  queryKey: [REFERENCE_KEY, 'reportTemplate'],
+  queryFn: fetchReportTemplate,
+});
+
+export function prefetchReportReference(queryClient: QueryClient): Promise<void> {
+  return queryClient.prefetchQuery(reportTemplateQuery);
+}

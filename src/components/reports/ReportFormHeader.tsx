@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReportForm } from '../../hooks/reports/useReportForm';
+import { useReportDraftStore } from '../../stores/reportDraftStore';
+import { borderWidths, colors, spacing, tones } from '../../theme';
+import { joinDetails } from '../../utils/text';
+import { AppText } from '../display/AppText';
+import { Banner } from '../display/Banner';
+import { Icon } from '../display/Icon';
+import { Row } from '../layout/Flex';
+import { HeaderBar } from '../layout/HeaderBar';
+import { StepTab } from './StepTab';
+
+function SavedLabel(): ReactElement {
+  return (
+    <Row gap="xs">
+      <Icon name="checkmark-circle" size="chip" color={tones.success.solid} />
+      <AppText variant="caption" color={colors.textSecondary}>
+        Draft saved
+      </AppText>
+    </Row>
+  );
+}
+
+export function ReportFormHeader(): ReactElement {
+  const reportId = useReportForm((state) => state.reportId);
+  const serialNo = useReportForm((state) => state.device.serialNo);
+  const sections = useReportForm((state) => state.template.sections);
+  const saveDraft = useReportForm((state) => state.saveDraft);
+  const hasDraft = useReportDraftStore(({ drafts }) => drafts.some(({ id }) => id === reportId));
+  const hasWriteError = useReportDraftStore((state) => state.hasWriteError);
+
+  return (
+    <View style={styles.header}>
+      <HeaderBar
+        title={joinDetails('Report', serialNo)}
+        actions={hasDraft && !hasWriteError && <SavedLabel />}
+      />
+      <Row role="tablist" style={styles.tabs}>
+        {sections.map((section, index) => (
+          <StepTab key={section.title} section={section} stepIndex={index} />
+        ))}
+      </Row>
+      {hasDraft && hasWriteError && (
+        <View style={styles.banner}>
+          <Banner
+            icon="alert-circle"
+            tone="error"
+            title="Draft not saved"
+            message="Free some storage on this phone, then tap to try again."
+            onPress={saveDraft}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    borderBottomWidth: borderWidths.regular,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tabs: { paddingHorizontal: spacing.lg },
+  banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});
