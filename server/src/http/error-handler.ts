@@ -10,7 +10,8 @@ import {
   ValidationError,
 } from './problems.ts';
 
-const DATA_EXCEPTION_CLASS = '22';
+// SQLSTATE classes 22 (data exception) and 54 (limit exceeded).
+const UNSTORABLE_VALUE_CODE_PATTERN = /^(22|54)/;
 
 /** The shape of the errors that Express and its body parser raise for a bad request. */
 const clientErrorSchema = z.object({
@@ -23,7 +24,7 @@ function convertToProblem(error: unknown): ProblemError {
   if (error instanceof ProblemError) return error;
 
   // A value that PostgreSQL cannot represent, for example a cursor of another list.
-  if (error instanceof pg.DatabaseError && error.code?.startsWith(DATA_EXCEPTION_CLASS)) {
+  if (error instanceof pg.DatabaseError && UNSTORABLE_VALUE_CODE_PATTERN.test(error.code ?? '')) {
     return new ValidationError([{ path: '', message: error.message }]);
   }
 

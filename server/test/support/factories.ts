@@ -30,7 +30,7 @@ export function buildUser(overrides = {}) {
   };
 }
 
-async function createSessionClient(user) {
+export async function createSessionClient(user) {
   const token = generateToken();
   await insertSession(context.database, user.id, hashToken(token));
   return Object.assign(createClient(token), { user, token });
