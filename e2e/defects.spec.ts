@@ -77,7 +77,7 @@ test('a photo with EXIF orientation 6 is shown upright at 1600 px', async ({ pag
   ]);
   await saveAndOpenDefect(page);
 
-  const photo = page.getByRole('button', { name: 'Photo 1' }).locator('img');
+  const photo = page.getByRole('button', { name: 'Photo 1' }).locator('img').last();
   await expect(photo).toHaveJSProperty('naturalWidth', 1200);
   await expect(photo).toHaveJSProperty('naturalHeight', 1600);
 });

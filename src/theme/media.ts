@@ -1,5 +1,5 @@
 export const mediaSizes = {
-  thumbnail: { small: 56, regular: 68 },
+  thumbnail: { small: 56, regular: 64 },
   recordButton: 76,
   recordSymbol: 58,
   stopSymbol: 30,

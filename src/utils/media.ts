@@ -1,4 +1,5 @@
 import type { MediaItem } from '../types/media';
+import type { Size } from './zoom';
 
 export const MAX_VIDEO_SECONDS = 60;
 export const MAX_VIDEO_BYTES = 50 * 1024 * 1024;
@@ -8,8 +9,6 @@ const MAX_PHOTO_SIDE_PIXELS = 1600;
 // A recording that is stopped at the limit runs a few frames longer.
 const DURATION_TOLERANCE_SECONDS = 1;
 
-type Size = { width: number; height: number };
-
 /** Returns only the longer side, so that the aspect ratio is kept; null if the photo already fits. */
 export function getPhotoResize({ width, height }: Size): Partial<Size> | null {
   if (Math.max(width, height) <= MAX_PHOTO_SIDE_PIXELS) return null;
@@ -18,7 +17,7 @@ export function getPhotoResize({ width, height }: Size): Partial<Size> | null {
 
 /** "0:07", "1:00" */
 export function formatVideoDuration(durationSeconds: number): string {
-  const seconds = Math.ceil(durationSeconds);
+  const seconds = Math.round(durationSeconds);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 

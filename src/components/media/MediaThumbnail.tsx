@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMediaSource } from '../../hooks/media/useMediaSource';
+import { type MediaVariant, useMediaSource } from '../../hooks/media/useMediaSource';
 import { colors, radii, tones } from '../../theme';
 import { mediaSizes } from '../../theme/media';
 import type { MediaItem } from '../../types/media';
@@ -15,10 +15,28 @@ type Props = {
   size?: keyof typeof mediaSizes.thumbnail | 'fill';
 };
 
+function PhotoLayer({
+  item,
+  variant,
+}: {
+  item: MediaItem;
+  variant: MediaVariant;
+}): ReactElement | null {
+  const { source, reportFailure } = useMediaSource(item, variant);
+  if (!source) return null;
+  return (
+    <Image
+      source={source}
+      recyclingKey={getMediaKey(item)}
+      onError={reportFailure}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
 /** A photo or video from this phone or the server. Decorative: the enclosing control names it. */
 export function MediaThumbnail({ item, size = 'regular' }: Props): ReactElement {
   const isFilling = size === 'fill';
-  const { source, reportFailure } = useMediaSource(item, isFilling ? 'full' : 'thumbnail');
   const iconSize = isFilling ? 'illustration' : 'large';
   const sizeStyle = isFilling
     ? styles.filling
@@ -29,7 +47,7 @@ export function MediaThumbnail({ item, size = 'regular' }: Props): ReactElement 
       <View aria-hidden style={[styles.frame, styles.video, sizeStyle]}>
         <Icon name="play-circle" size={iconSize} color={colors.textInverse} />
         <AppText variant="chip" color={colors.textInverse} allowFontScaling={false}>
-          {item.durationSeconds ? formatVideoDuration(item.durationSeconds) : 'Video'}
+          {item.durationSeconds ? formatVideoDuration(Math.max(item.durationSeconds, 1)) : 'Video'}
         </AppText>
       </View>
     );
@@ -37,14 +55,9 @@ export function MediaThumbnail({ item, size = 'regular' }: Props): ReactElement 
   return (
     <View aria-hidden style={[styles.frame, sizeStyle]}>
       <Icon name="image" size={iconSize} color={tones.neutral.solid} />
-      {source && (
-        <Image
-          source={source}
-          recyclingKey={getMediaKey(item)}
-          onError={reportFailure}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {/* Below the full photo, the thumbnail shows sooner and is often the only one cached. */}
+      <PhotoLayer item={item} variant="thumbnail" />
+      {isFilling && <PhotoLayer item={item} variant="full" />}
     </View>
   );
 }

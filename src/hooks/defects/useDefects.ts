@@ -1,3 +1,4 @@
+import { type InfiniteData, type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useCurrentUser } from '../../context/AccountContext';
 import { fetchDefect, fetchDefectCounts, fetchDefects } from '../../services/defectService';
@@ -5,12 +6,14 @@ import { useCaptureTarget } from '../../stores/captureTargetStore';
 import { useDefectDraftStore } from '../../stores/defectDraftStore';
 import { type DefectPayloads, getDefectQueryKey } from '../../sync/operations/defectOperations';
 import type { QueueEntry } from '../../sync/queue/types';
-import type { CurrentUser, Defect, DefectCounts } from '../../types/api';
+import type { CurrentUser, Defect, DefectCounts, Page } from '../../types/api';
 import type { MediaItem } from '../../types/media';
 import { isDefectBlank } from '../../utils/defects';
 import { foldText } from '../../utils/text';
 import { useQueueEntries, useQueueState } from '../queue/useQueue';
 import { type PagedResource, type Resource, usePagedResource, useResource } from '../useResource';
+
+const LIST_QUERY_KEY = ['defects', 'list'];
 
 /** A defect on the server, in the queue or in a draft. */
 export type DefectItem = Omit<Defect, 'media' | 'status'> & {
@@ -81,7 +84,7 @@ export function useDefects(
   const drafts = useDraftDefects();
   const queuedDefects = useQueuedDefects();
   const defects = usePagedResource({
-    queryKey: ['defects', 'list', { deviceId }],
+    queryKey: [...LIST_QUERY_KEY, { deviceId }],
     searchText,
     fetchPage: (cursor) => fetchDefects({ deviceId, q: searchText || undefined, cursor }),
   });
@@ -106,12 +109,30 @@ export function useDefectCounts(deviceId: string | undefined): Resource<DefectCo
   });
 }
 
+function findListedDefect(
+  queryClient: QueryClient,
+  defectId: string,
+): { defect?: Defect; downloadedAt?: number } {
+  const lists = queryClient.getQueriesData<InfiniteData<Page<Defect>>>({
+    queryKey: LIST_QUERY_KEY,
+  });
+  for (const [queryKey, list] of lists) {
+    const defect = list?.pages.flatMap((page) => page.items).find(({ id }) => id === defectId);
+    if (defect) return { defect, downloadedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt };
+  }
+  return {};
+}
+
+/** Starts from the list's copy, so that every listed defect also opens offline. */
 export function useDefect(defectId: string): Resource<DefectItem> {
+  const listed = findListedDefect(useQueryClient(), defectId);
   const isQueueLoaded = useQueueState((state) => state.isLoaded);
   const queuedDefect = useQueuedDefects().find(({ id }) => id === defectId);
   const defect = useResource({
     queryKey: getDefectQueryKey(defectId),
     queryFn: () => fetchDefect(defectId),
+    initialData: listed.defect,
+    initialDataUpdatedAt: listed.downloadedAt,
     enabled: isQueueLoaded && queuedDefect === undefined,
   });
   return queuedDefect ? { ...defect, data: queuedDefect, staleSince: null } : defect;

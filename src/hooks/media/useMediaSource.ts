@@ -8,6 +8,8 @@ import { VOLATILE_KEY } from '../../sync/cache/queryCache';
 import type { MediaItem } from '../../types/media';
 import { getMediaKey } from '../../utils/media';
 
+export type MediaVariant = 'thumbnail' | 'full';
+
 type MediaSourceState = {
   /** Undefined while a local file is being resolved, and after a failure. */
   source: MediaSource | undefined;
@@ -17,7 +19,7 @@ type MediaSourceState = {
 };
 
 /** Resolves `item` for an image or a player. A failed load is retried when the connection returns. */
-export function useMediaSource(item: MediaItem, variant: 'thumbnail' | 'full'): MediaSourceState {
+export function useMediaSource(item: MediaItem, variant: MediaVariant): MediaSourceState {
   const { files } = usePlatform();
   const path = getMediaKey(item);
   const isLocal = 'filePath' in item;

@@ -3,6 +3,7 @@ import { Button } from '../../components/controls/Button';
 import { FloatingButton } from '../../components/controls/FloatingButton';
 import { SearchField } from '../../components/controls/SearchField';
 import { DefectCard } from '../../components/defects/DefectCard';
+import { Banner } from '../../components/display/Banner';
 import { LargeTitleHeader } from '../../components/layout/LargeTitleHeader';
 import { Screen } from '../../components/layout/Screen';
 import { QueueBanner } from '../../components/queue/QueueBanner';
@@ -12,6 +13,7 @@ import { type DefectItem, useDefectCounts, useDefects } from '../../hooks/defect
 import { useDeviceSummary } from '../../hooks/devices/useDeviceIndex';
 import { useSearch } from '../../hooks/useSearch';
 import type { ScreenProps } from '../../navigation/types';
+import { useDefectDraftStore } from '../../stores/defectDraftStore';
 import { formatCount } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
 
@@ -22,6 +24,7 @@ export function DefectListScreen({ navigation, route }: ScreenProps<'DefectList'
   const defects = useDefects(deviceId, search.query);
   const totalCount = useDefectCounts(deviceId).data?.total;
   const device = useDeviceSummary(deviceId).data;
+  const { hasReadError: hasDraftReadError, loadDrafts } = useDefectDraftStore();
   const isEmpty = defects.data?.length === 0 && search.query === '';
   const countText = totalCount ? formatCount(totalCount, 'record') : 'Photos and video of faults';
 
@@ -41,6 +44,14 @@ export function DefectListScreen({ navigation, route }: ScreenProps<'DefectList'
         staleSince={defects.staleSince}
       >
         <QueueBanner />
+        {hasDraftReadError && (
+          <Banner
+            icon="alert-circle"
+            tone="error"
+            title="Some drafts couldn't be read. Tap to try again."
+            onPress={() => void loadDrafts()}
+          />
+        )}
         <SearchField search={search} placeholder="Description, serial or company" />
       </LargeTitleHeader>
       <ResourceList
