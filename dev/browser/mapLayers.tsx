@@ -71,7 +71,6 @@ export function DistanceRings({
         textAnchor="middle"
       >
         <text y={16 - radius}>{radiusKm} km</text>
-        <text y={16 - radius / 2}>{radiusKm / 2} km</text>
       </g>
     </g>
   );

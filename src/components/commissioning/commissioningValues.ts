@@ -25,7 +25,7 @@ function parseCoordinate(input: string): number | undefined {
 }
 
 function buildCoordinateSchema(name: string, limit: number): Yup.NumberSchema<number> {
-  const rangeMessage = `Enter decimal degrees from -${limit} to ${limit}`;
+  const rangeMessage = `Enter a number from -${limit} to ${limit}`;
   return Yup.number()
     .transform((_value, input) => parseCoordinate(String(input)))
     .typeError(rangeMessage)

@@ -12,6 +12,8 @@ import { METRES_PER_KM, type Position, type Region } from '../../utils/geography
 import type { MapMarker, MapViewProps } from '../mapAdapter';
 
 const MARKER_DRAW_DURATION_MS = 500;
+// Android moves the camera when it applies mapPadding, which would cancel a running animation.
+const CAMERA_DELAY_MS = 100;
 
 function convertToLatLng({ lat, lng }: Position): LatLng {
   return { latitude: lat, longitude: lng };
@@ -66,7 +68,10 @@ export function NativeMapView({
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    if (isReady) mapRef.current?.animateToRegion(convertToNativeRegion(targetRegion));
+    if (!isReady) return;
+    const region = convertToNativeRegion(targetRegion);
+    const timer = setTimeout(() => mapRef.current?.animateToRegion(region), CAMERA_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [isReady, targetRegion]);
 
   return (

@@ -59,7 +59,7 @@ export function CommissioningScreen({
                 name="engineer"
                 label="Responsible engineer"
                 kind="engineers"
-                hint="Gets this compressor's alerts. Without one, every engineer does."
+                hint="Gets its alerts. Without one, every engineer does."
                 isOptional
               />
               <FormDateField
