@@ -14,6 +14,7 @@ export const chartSizes = {
   /** Keeps the newest sample's marker inside the drawing. */
   rightMargin: 8,
   labelGap: 6,
+  labelHeight: 16,
   tickLength: 4,
   /** From the vertical centre of a label to its baseline. */
   baselineOffset: 4,
@@ -30,4 +31,4 @@ export const chartSizes = {
 
 export const chartFont = { fontFamily: fontFamilies.regular, fontSize: 11 } as const;
 
-export const chartOpacities = { area: 0.12, band: 0.22, halo: 0.25 } as const;
+export const chartOpacities = { area: 0.12, band: 0.26, halo: 0.25 } as const;

@@ -15,13 +15,7 @@ export type ChartMetric = keyof typeof CHART_METRICS;
 export type TimeSpan = { startTime: number; endTime: number };
 
 /** A bucket, or a sample, whose `min` and `max` equal its `value`. */
-export type ChartPoint = {
-  time: number;
-  value: number;
-  min: number;
-  max: number;
-  sampleCount: number;
-};
+export type ChartPoint = { time: number; value: number; min: number; max: number };
 
 export type ChartSeries = TimeSpan & {
   metric: ChartMetric;
@@ -43,7 +37,7 @@ export function buildSampleSeries(
     const value = sample[metric];
     const time = Date.parse(sample.ts);
     if (value === null || time < span.startTime) return [];
-    return { time, value, min: value, max: value, sampleCount: 1 };
+    return { time, value, min: value, max: value };
   });
   return { ...span, metric, points, maxIntervalMs: MAX_SAMPLE_INTERVAL_MS, isAggregated: false };
 }
@@ -53,7 +47,7 @@ export function buildHistorySeries(history: TelemetryHistory, metric: ChartMetri
     const summary = bucket[metric];
     if (summary === null) return [];
     const { min, avg: value, max } = summary;
-    return { time: Date.parse(bucket.ts), value, min, max, sampleCount: bucket.sampleCount };
+    return { time: Date.parse(bucket.ts), value, min, max };
   });
   return {
     startTime: Date.parse(history.from),
@@ -92,13 +86,15 @@ export function findNearestPoint(points: ChartPoint[], time: number): ChartPoint
   );
 }
 
-/** `points` must not be empty. The average is weighted by `sampleCount`. */
+/**
+ * `points` must not be empty. Buckets weigh equally, so that the average is over time and does not
+ * shift when a gateway changes its sample rate.
+ */
 export function summarizePoints(points: ChartPoint[]): SeriesSummary {
-  const valueSum = points.reduce((sum, point) => sum + point.value * point.sampleCount, 0);
-  const sampleCount = points.reduce((sum, point) => sum + point.sampleCount, 0);
+  const valueSum = points.reduce((sum, point) => sum + point.value, 0);
   return {
     min: Math.min(...points.map(({ min }) => min)),
-    average: valueSum / sampleCount,
+    average: valueSum / points.length,
     max: Math.max(...points.map(({ max }) => max)),
   };
 }

@@ -42,3 +42,22 @@ it('does not offer acknowledging to sales', async () => {
 
   expect(screen.queryByRole('button', { name: 'Acknowledge' })).toBeNull();
 });
+
+it('counts a pending acknowledgement as acknowledged', async () => {
+  await acknowledgeOffline();
+
+  expect(screen.getByRole('radio', { name: 'Open 0' })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Acknowledged 1' })).toBeOnTheScreen();
+});
+
+it('counts an alert with a rejected acknowledgement as open', async () => {
+  const app = await launchApp({ path: 'alerts', records: { alerts: [buildAlert(buildDevice())] } });
+  app.server.refuse('acknowledgeAlert', 422);
+
+  await pressButton('Acknowledge');
+  await enterText('Note', 'Cleaned the cooler');
+  await pressButton('Acknowledge');
+
+  await screen.findByText('Failed');
+  expect(screen.getByRole('radio', { name: 'Open 1' })).toBeOnTheScreen();
+});

@@ -33,7 +33,7 @@ export function AcknowledgeSheet({ alert, onClose }: Props): ReactElement {
     await acknowledgeAlert(alert, note.trim());
     await deleteDraft(alert.id);
     onClose();
-    showToast('Alert acknowledged');
+    showToast('Acknowledgement saved');
   }
 
   return (

@@ -7,9 +7,19 @@ import type { ChartLayout } from './chartLayout';
 
 const LABEL = 'No data';
 
-type Props = { series: ChartSeries; layout: ChartLayout };
+type Props = { series: ChartSeries; layout: ChartLayout; limit: number | null };
 
-export function ChartGaps({ series, layout: { plot, timeScale } }: Props): ReactElement[] {
+/** The middle of the plot, or of its larger part on one side of the limit line. */
+function getLabelY({ plot, valueScale }: ChartLayout, limit: number | null): number {
+  const middleY = (plot.top + plot.bottom) / 2;
+  if (limit === null) return middleY;
+
+  const limitY = valueScale(limit);
+  return (limitY + (limitY > middleY ? plot.top : plot.bottom)) / 2;
+}
+
+export function ChartGaps({ series, layout, limit }: Props): ReactElement[] {
+  const { plot, timeScale } = layout;
   return listGaps(series).map(({ startTime, endTime }) => {
     const left = timeScale(startTime);
     const width = timeScale(endTime) - left;
@@ -27,7 +37,7 @@ export function ChartGaps({ series, layout: { plot, timeScale } }: Props): React
           <Text
             {...chartFont}
             y={chartSizes.baselineOffset}
-            transform={`translate(${left + width / 2} ${(plot.top + plot.bottom) / 2}) rotate(${angle})`}
+            transform={`translate(${left + width / 2} ${getLabelY(layout, limit)}) rotate(${angle})`}
             textAnchor="middle"
             fill={tones.neutral.text}
           >

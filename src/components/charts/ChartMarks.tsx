@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Circle, Line, Text } from 'react-native-svg';
+import { Circle, Line, Rect, Text } from 'react-native-svg';
 import { colors, tones } from '../../theme';
 import { chartFont, chartOpacities, chartSizes } from '../../theme/monitoring';
 import { formatAlertNumber } from '../../utils/alertCause';
@@ -14,6 +14,8 @@ type PointProps = MarkProps & { point: ChartPoint };
 export function LimitLine({ layout, limit }: MarkProps & { limit: number }): ReactElement {
   const { plot } = layout;
   const y = layout.valueScale(limit);
+  const label = `Limit ${formatAlertNumber(limit)}`;
+  const labelWidth = label.length * chartSizes.characterWidth + chartSizes.labelGap;
   return (
     <>
       <Line
@@ -24,13 +26,22 @@ export function LimitLine({ layout, limit }: MarkProps & { limit: number }): Rea
         stroke={tones.error.solid}
         strokeDasharray={chartSizes.dashPattern}
       />
+      <Rect
+        x={plot.left}
+        y={y - chartSizes.labelHeight / 2}
+        width={labelWidth}
+        height={chartSizes.labelHeight}
+        rx={chartSizes.labelHeight / 2}
+        fill={tones.error.tint}
+      />
       <Text
         {...chartFont}
-        x={plot.left + chartSizes.labelGap}
-        y={y - chartSizes.baselineOffset}
+        x={plot.left + labelWidth / 2}
+        y={y + chartSizes.baselineOffset}
+        textAnchor="middle"
         fill={tones.error.text}
       >
-        {`Limit ${formatAlertNumber(limit)}`}
+        {label}
       </Text>
     </>
   );

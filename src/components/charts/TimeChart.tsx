@@ -45,7 +45,7 @@ export function TimeChart({ series, limit, event, markerColor }: Props): ReactEl
     () => (
       <>
         <ChartAxes layout={layout} />
-        <ChartGaps series={series} layout={layout} />
+        <ChartGaps series={series} layout={layout} limit={limit} />
         <ChartCurve series={series} layout={layout} />
         {limit !== null && <LimitLine layout={layout} limit={limit} />}
       </>

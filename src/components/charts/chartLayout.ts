@@ -6,7 +6,8 @@ import { formatNumber } from '../../utils/numbers';
 
 const VALUE_TICK_COUNT = 4;
 const VALUE_PADDING_FRACTION = 0.05;
-const MAX_DURATION_WITH_CLOCK_LABELS_MS = 48 * 3_600_000;
+const DAY_MS = 24 * 3_600_000;
+const MAX_DAY_COUNT_WITH_CLOCK_LABELS = 2;
 
 type Tick = { position: number; label: string };
 
@@ -46,10 +47,11 @@ function listTimeTicks(
   plotWidth: number,
 ): Tick[] {
   const maxTickCount = Math.max(1, Math.floor(plotWidth / chartSizes.timeTickSpacing));
-  const format =
-    series.endTime - series.startTime > MAX_DURATION_WITH_CLOCK_LABELS_MS ? 'D MMM' : 'HH:mm';
+  const dayCount = (series.endTime - series.startTime) / DAY_MS;
+  const hasDateLabels = dayCount > MAX_DAY_COUNT_WITH_CLOCK_LABELS;
+  const format = hasDateLabels ? 'D MMM' : 'HH:mm';
   // d3 treats the count as a hint, so it is asked for more and the surplus is skipped.
-  const times = timeScale.ticks(maxTickCount * 2);
+  const times = timeScale.ticks(hasDateLabels ? dayCount : maxTickCount * 2);
   const stride = Math.ceil(times.length / maxTickCount);
   return times
     .filter((_time, index) => index % stride === 0)

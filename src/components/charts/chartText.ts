@@ -12,14 +12,15 @@ import { formatShortDateTime } from '../../utils/dates';
 import { formatCount, formatNumber } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
 
-/** "09:41:05 · 104 °C" for a sample, "7 Jan 14:00 · 88 °C (80–107)" for a bucket */
+/** "09:41:05 · 104 °C" for a sample, "7 Jan 14:00 · 88 °C (80 to 107)" for a bucket */
 export function describePoint({ metric, isAggregated }: ChartSeries, point: ChartPoint): string {
   const value = formatMetricValue(metric, point.value);
   if (!isAggregated) return joinDetails(moment(point.time).format('HH:mm:ss'), value);
 
   const { decimalCount } = CHART_METRICS[metric];
-  const range = `${formatNumber(point.min, decimalCount)}–${formatNumber(point.max, decimalCount)}`;
-  return joinDetails(moment(point.time).format('D MMM HH:mm'), `${value} (${range})`);
+  const [min, max] = [point.min, point.max].map((bound) => formatNumber(bound, decimalCount));
+  const range = min === max ? '' : ` (${min} to ${max})`;
+  return joinDetails(moment(point.time).format('D MMM HH:mm'), value + range);
 }
 
 /** The chart's text alternative. `series.points` must not be empty. */

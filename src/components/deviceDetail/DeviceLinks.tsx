@@ -1,11 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useCurrentUser } from '../../context/AccountContext';
+import { useDefectCounts } from '../../hooks/defects/useDefects';
+import { useInverterParams } from '../../hooks/telemetry/useTelemetry';
 import type { Device, DeviceSummary } from '../../types/api';
+import { formatNumber } from '../../utils/numbers';
 import { LinkRow } from '../display/LinkRow';
 import { RowGroup } from '../display/RowGroup';
 
 type Props = { summary: DeviceSummary; device: Device | undefined };
+
+function InverterLink({ deviceId }: { deviceId: string }): ReactElement {
+  const navigation = useNavigation();
+  const paramCount = useInverterParams(deviceId).data?.length;
+  return (
+    <LinkRow
+      label="Inverter parameters"
+      icon="pulse"
+      tone="violet"
+      value={paramCount ? formatNumber(paramCount) : undefined}
+      onPress={() => navigation.navigate('InverterParams', { deviceId })}
+    />
+  );
+}
+
+function DefectsLink({ deviceId }: { deviceId: string }): ReactElement {
+  const navigation = useNavigation();
+  const defectCount = useDefectCounts(deviceId).data?.total;
+  return (
+    <LinkRow
+      label="Defects"
+      icon="camera"
+      tone="warning"
+      value={defectCount ? formatNumber(defectCount) : undefined}
+      onPress={() => navigation.navigate('DefectList', { deviceId })}
+    />
+  );
+}
 
 export function DeviceLinks({ summary, device }: Props): ReactElement {
   const navigation = useNavigation();
@@ -16,14 +47,7 @@ export function DeviceLinks({ summary, device }: Props): ReactElement {
 
   return (
     <RowGroup>
-      {summary.isNewSeries && (
-        <LinkRow
-          label="Inverter parameters"
-          icon="pulse"
-          tone="violet"
-          onPress={() => navigation.navigate('InverterParams', { deviceId })}
-        />
-      )}
+      {summary.isNewSeries && <InverterLink deviceId={deviceId} />}
       {permissions.includes('alerts.read') && (
         <LinkRow
           label="Alerts"
@@ -41,14 +65,7 @@ export function DeviceLinks({ summary, device }: Props): ReactElement {
           onPress={() => navigation.navigate('ReportList', { deviceId })}
         />
       )}
-      {permissions.includes('defects.read') && (
-        <LinkRow
-          label="Defects"
-          icon="camera"
-          tone="warning"
-          onPress={() => navigation.navigate('DefectList', { deviceId })}
-        />
-      )}
+      {permissions.includes('defects.read') && <DefectsLink deviceId={deviceId} />}
       {permissions.includes('orders.read') && (
         <LinkRow
           label="Service orders"

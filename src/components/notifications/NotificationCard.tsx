@@ -21,7 +21,7 @@ export function NotificationCard({ notification, onPress }: Props): ReactElement
       <Row gap="md" align="flex-start">
         <IconBadge icon={icon} tone={read ? 'neutral' : tone} />
         <Column gap="xs" isFlexible>
-          <AppText variant={read ? 'bodyLarge' : 'row'}>{title}</AppText>
+          <AppText variant={read ? 'body' : 'label'}>{title}</AppText>
           <AppText color={colors.textSecondary}>{body}</AppText>
           <Row isSpread>
             <AppText variant="caption" color={colors.textSecondary}>

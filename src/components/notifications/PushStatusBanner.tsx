@@ -25,7 +25,7 @@ export function PushStatusBanner(): ReactElement | null {
       icon="notifications-off"
       tone="warning"
       title="Phone notifications are off"
-      message="New ones still appear here. Open settings to hear of alerts while Plenum is closed."
+      message="Open settings to get alerts while Plenum is closed. They still appear here."
       onPress={() => void links.openSettings()}
     />
   );

@@ -82,6 +82,7 @@ export function InverterParamRow({ param, lastUpdateTime }: Props): ReactElement
 const styles = StyleSheet.create({
   header: {
     marginTop: spacing.sm,
+    marginBottom: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     backgroundColor: tones.neutral.tint,

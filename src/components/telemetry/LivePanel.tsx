@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useLiveTelemetry } from '../../hooks/telemetry/useLiveTelemetry';
 import { useConnectivityStore } from '../../stores/connectivityStore';
 import { colors, tones } from '../../theme';
-import type { Device, TelemetrySamples } from '../../types/api';
+import type { Device } from '../../types/api';
 import { hasMetricAlert } from '../../utils/alertTypes';
 import { buildSampleSeries } from '../../utils/chartSeries';
 import { findNewestValue, getLiveSpan } from '../../utils/liveTelemetry';
@@ -10,9 +10,8 @@ import type { Metric } from '../../utils/metrics';
 import { ChartCard } from '../charts/ChartCard';
 import { ChartContent } from '../charts/ChartContent';
 import { TimeChart } from '../charts/TimeChart';
-import { AppText } from '../display/AppText';
-import { StatusChip } from '../display/StatusChip';
 import { ConnectionBanner } from './ConnectionBanner';
+import { CurveStatus } from './CurveStatus';
 import { ReadingCards } from './ReadingCards';
 
 type Props = {
@@ -25,23 +24,6 @@ type Props = {
   limit: number | null;
   onSelectMetric: (metric: Metric) => void;
 };
-
-type StatusProps = { telemetry: TelemetrySamples; isLive: boolean };
-
-function CurveStatus({
-  telemetry: { lastSeenAt, serverTime },
-  isLive,
-}: StatusProps): ReactElement | null {
-  if (lastSeenAt === null) return null;
-  if (!isLive) return <StatusChip label="Paused" icon="pause" tone="neutral" />;
-
-  const ageSeconds = Math.round((Date.parse(serverTime) - Date.parse(lastSeenAt)) / 1000);
-  return (
-    <AppText variant="caption" color={colors.textSecondary}>
-      {ageSeconds > 0 ? `Updated ${ageSeconds} s ago` : 'Updated just now'}
-    </AppText>
-  );
-}
 
 /** The cards and the curve. It owns the live query, so that a poll re-renders nothing else. */
 export function LivePanel({

@@ -8,9 +8,12 @@ import { type Resource, useResource } from '../useResource';
 
 const POLL_INTERVAL_MS = 5000;
 
+/** `receivedAt` is on the phone's clock, in epoch milliseconds. */
+export type LiveTelemetry = TelemetrySamples & { receivedAt: number };
+
 type LiveQuery = {
   queryKey: QueryKey;
-  queryFn: (context: QueryFunctionContext) => Promise<TelemetrySamples>;
+  queryFn: (context: QueryFunctionContext) => Promise<LiveTelemetry>;
   gcTime: number;
 };
 
@@ -19,19 +22,20 @@ function buildLiveQuery(deviceId: string): LiveQuery {
     // Volatile, because persisting the curve would rewrite AsyncStorage on every poll.
     queryKey: [VOLATILE_KEY, 'liveTelemetry', deviceId],
     queryFn: async ({ client, queryKey }) => {
-      const state = client.getQueryState<TelemetrySamples>(queryKey);
+      const previous = client.getQueryData<LiveTelemetry>(queryKey);
       // After a long pause, continuing from the newest sample would download the whole pause.
-      const isRecent = state !== undefined && Date.now() - state.dataUpdatedAt < LIVE_WINDOW_MS;
-      const knownSamples = isRecent && state.data ? state.data.samples : [];
+      const isRecent = previous && Date.now() - previous.receivedAt < LIVE_WINDOW_MS;
+      const knownSamples = isRecent ? previous.samples : [];
       const response = await fetchSamples(deviceId, { since: knownSamples.at(-1)?.ts });
-      return { ...response, samples: appendSamples(knownSamples, response.samples) };
+      const samples = appendSamples(knownSamples, response.samples);
+      return { ...response, samples, receivedAt: Date.now() };
     },
     gcTime: LIVE_WINDOW_MS,
   };
 }
 
 /** The samples of the last 10 minutes. Polls for new ones while the screen is focused. */
-export function useLiveTelemetry(deviceId: string): Resource<TelemetrySamples> {
+export function useLiveTelemetry(deviceId: string): Resource<LiveTelemetry> {
   return useResource({ ...buildLiveQuery(deviceId), refetchInterval: POLL_INTERVAL_MS });
 }
 

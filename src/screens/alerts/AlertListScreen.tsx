@@ -24,6 +24,12 @@ const EMPTY_MESSAGES: Record<AlertStatus, string> = {
   cleared: 'An alert moves here when the compressor is back to normal.',
 };
 
+function describeOpenCount(openCount: number | undefined): string {
+  if (openCount === undefined) return 'Faults and reminders';
+  if (openCount === 0) return 'None need attention';
+  return `${formatCount(openCount, 'needs', 'need')} attention`;
+}
+
 export function AlertListScreen({ navigation, route }: ScreenProps<'AlertList'>): ReactElement {
   const deviceId = route.params?.deviceId;
   const [status, setStatus] = useState<AlertStatus>('open');
@@ -32,15 +38,12 @@ export function AlertListScreen({ navigation, route }: ScreenProps<'AlertList'>)
   const alerts = useAlerts({ deviceId, type, status });
   const counts = useAlertCounts({ deviceId, type }).data;
   const device = useDeviceSummary(deviceId).data;
-  const countText = counts
-    ? `${formatCount(counts.open, 'needs', 'need')} attention`
-    : 'Faults and reminders';
 
   return (
     <Screen>
       <LargeTitleHeader
         title="Alerts"
-        subtitle={joinDetails(device?.serialNo, countText)}
+        subtitle={joinDetails(device?.serialNo, describeOpenCount(counts?.open))}
         staleSince={alerts.staleSince}
       >
         <SegmentedControl
