@@ -2,15 +2,23 @@ import type { z } from 'zod';
 import type { Context } from '../../context.ts';
 import { DAY_MS } from '../../utils/dates.ts';
 import type { GatewayPrincipal } from '../gateways/schemas.ts';
+import { createBatcher } from './batcher.ts';
 import { LOOKUP_FAILURE_REASONS } from './device-lookup.ts';
 import type { ReceivedSample } from './device-update.ts';
 import { buildMeasurement, mergeMeasurements } from './measurements.ts';
+import { storeSamples } from './sample-store.ts';
 import { type IngestResult, type Sample, sampleSchema } from './schemas.ts';
 import { telegrafSampleSchema } from './telegraf.ts';
-import { enqueueSamples } from './write-queue.ts';
 
 const MAX_CLOCK_SKEW_MINUTES = 5;
 const MAX_SAMPLE_AGE_DAYS = 35;
+
+// Small requests share one commit, and most of the connection pool stays free for the app.
+const storeSamplesBatched = createBatcher(storeSamples, {
+  maxConcurrency: 3,
+  maxBatchSize: 1000,
+  maxQueueSize: 50_000,
+});
 
 /** `index` is the sample's position in the request. */
 type IndexedSample = ReceivedSample & { index: number };
@@ -54,7 +62,7 @@ function validateBatch(
 }
 
 async function storeBatch(context: Context, batch: ValidatedBatch): Promise<IngestResult> {
-  const skippedSamples = await enqueueSamples(context, batch.samples);
+  const skippedSamples = await storeSamplesBatched(context, batch.samples);
 
   const rejectedSamples = [...batch.rejectedSamples];
   let acceptedCount = 0;

@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import type pg from 'pg';
-import type { Database } from '../../database/connection.ts';
+import type { Context } from '../../context.ts';
+import { getScope } from '../auth/permissions.ts';
 import { buildScopeFilter } from '../auth/scope.ts';
 import type { User } from '../users/schemas.ts';
 import { METRICS } from './metrics.ts';
@@ -14,18 +16,24 @@ const LIST_SAMPLES_SQL = `
   WHERE device_key = $1 AND ts > $2 AND ts <= $3
   ORDER BY ts DESC LIMIT ${MAX_RETURNED_SAMPLE_COUNT}`;
 
-export function findMonitoredDevice(
-  database: Database,
+export async function findMonitoredDevice(
+  { database, pool }: Context,
   user: User,
   deviceId: string,
 ): Promise<MonitoredDevice | undefined> {
-  return database
-    .selectFrom('devices')
-    .leftJoin('deviceState', 'deviceState.deviceKey', 'devices.deviceKey')
-    .select(['devices.deviceKey', 'deviceState.lastSeenAt'])
-    .where('devices.id', '=', deviceId)
-    .where(buildScopeFilter(user, 'devices.read', 'devices.customerId'))
-    .executeTakeFirst();
+  const query = sql`
+    SELECT device_key AS "deviceKey", last_seen_at AS "lastSeenAt"
+    FROM devices LEFT JOIN device_state USING (device_key)
+    WHERE id = ${deviceId} AND ${buildScopeFilter(user, 'devices.read', 'devices.customerId')}
+  `.compile(database);
+
+  // Prepared because every live poll runs it. The text differs by scope, so the name must too.
+  const { rows } = await pool.query<MonitoredDevice>({
+    name: `find-monitored-device-${getScope(user.roles, 'devices.read')}`,
+    text: query.sql,
+    values: [...query.parameters],
+  });
+  return rows[0];
 }
 
 /** Returns the newest samples after `since` and up to `until`, oldest first. */

@@ -27,7 +27,7 @@ export async function getTelemetry(
   deviceId: string,
   query: TelemetryQuery,
 ): Promise<TelemetrySamples | TelemetryHistory> {
-  const device = await findMonitoredDevice(context.database, user, deviceId);
+  const device = await findMonitoredDevice(context, user, deviceId);
   if (!device) throw new NotFoundError('Device', deviceId);
 
   return query.range
