@@ -9,7 +9,7 @@ test('filing list', async ({ page }) => {
 
 test('reviewed filings', async ({ page }) => {
   await openDemo(page, 'sales', 'filings');
-  await getVisibleText(page, /^Reason/).scrollIntoViewIfNeeded();
+  await getVisibleText(page, 'Open customer').scrollIntoViewIfNeeded();
   await captureScreen(page, 'filing-list-reviewed');
 });
 

@@ -13,14 +13,14 @@ type Props = { customer: CustomerOverview };
 export function CustomerContactCard({ customer }: Props): ReactElement {
   const today = useToday();
   const { nextActionDate } = customer;
-  const isDue = nextActionDate !== null && nextActionDate <= today;
+  const isOverdue = nextActionDate !== null && nextActionDate < today;
 
   return (
     <RowGroup>
       <PhoneRow phone={customer.contactPhone} />
       <InfoRow
-        icon={isDue ? 'alarm' : 'calendar'}
-        tone={isDue ? 'error' : 'violet'}
+        icon="alarm"
+        tone={isOverdue ? 'error' : 'violet'}
         label="Next action"
         value={
           nextActionDate === null

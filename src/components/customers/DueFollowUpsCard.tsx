@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useNow';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { colors, sizes, spacing, tones } from '../../theme';
-import type { Customer, FollowUp } from '../../types/api';
+import type { DueFollowUp } from '../../types/api';
 import { describeDueDate } from '../../utils/deviceStatus';
 import { formatCount } from '../../utils/numbers';
 import { IconButton } from '../controls/IconButton';
@@ -13,9 +13,6 @@ import { AppText } from '../display/AppText';
 import { LinkRow } from '../display/LinkRow';
 import { RowGroup } from '../display/RowGroup';
 import { Row } from '../layout/Flex';
-
-type DueFollowUp = Pick<FollowUp, 'id' | 'customerId' | 'note'> &
-  Pick<Customer, 'companyName' | 'contactPhone'> & { nextDate: string };
 
 type Props = {
   followUps: DueFollowUp[];

@@ -8,12 +8,12 @@ import { Divider } from '../display/Divider';
 import { ErrorBanner } from '../states/ErrorBanner';
 import { Skeleton, SkeletonBlock } from '../states/Skeleton';
 
-const INITIAL_ROW_COUNT = 3;
 const ROW_COUNT_INCREMENT = 20;
 
 type Props<Item> = {
   title: string;
   resource: PagedResource<Item>;
+  initialRowCount: number;
   emptyMessage: string;
   renderItem: (item: Item) => ReactElement;
 };
@@ -22,10 +22,11 @@ type Props<Item> = {
 export function ExpandableSection<Item extends { id: string }>({
   title,
   resource,
+  initialRowCount,
   emptyMessage,
   renderItem,
 }: Props<Item>): ReactElement {
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const [rowCount, setRowCount] = useState(initialRowCount);
   const { data, error, hasMore } = resource;
   const items = data ?? [];
   // Cached rows carry the screen's stale label instead of an error.

@@ -35,12 +35,7 @@ export function FilingFields(): ReactElement {
         placeholder="City or district (optional)"
         autoCapitalize="words"
       />
-      <FormTextField
-        name="note"
-        label="Note"
-        placeholder="What they need, and by when (optional)"
-        multiline
-      />
+      <FormTextField name="note" label="Note" placeholder="What they need (optional)" multiline />
     </Card>
   );
 }

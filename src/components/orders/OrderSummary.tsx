@@ -15,7 +15,7 @@ export function OrderSummary({ order, onOpenDevice }: Props): ReactElement {
     <>
       <Card>
         <Column gap="xs">
-          <AppText role="heading" variant="section">
+          <AppText role="heading" variant="row">
             Fault
           </AppText>
           <AppText variant="bodyLarge" selectable>

@@ -47,12 +47,14 @@ export function CustomerDetailScreen({
               <ExpandableSection
                 title="Follow-ups"
                 resource={followUps}
+                initialRowCount={2}
                 emptyMessage="No follow-ups yet. Add one after your next call or visit."
                 renderItem={(followUp) => <FollowUpRow followUp={followUp} />}
               />
               <ExpandableSection
                 title="Devices"
                 resource={devices}
+                initialRowCount={10}
                 emptyMessage="No devices yet. A compressor appears here once it is commissioned."
                 renderItem={(device) => (
                   <CustomerDeviceRow

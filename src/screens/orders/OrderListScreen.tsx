@@ -72,7 +72,7 @@ export function OrderListScreen({ navigation, route }: ScreenProps<'OrderList'>)
           )
         }
       >
-        <SearchField search={search} placeholder="Company, phone, serial or order" />
+        <SearchField search={search} placeholder="Company, phone, serial, order" />
         <FilterChips
           accessibilityLabel="Order status"
           options={STATUS_OPTIONS}
