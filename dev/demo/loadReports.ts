@@ -4,10 +4,11 @@ import type { Device, ReportSubmission } from '../../src/types/api';
 import type { DemoContext } from './demoContext';
 import { DEMO_DEVICES } from './demoDevices';
 import { ROUTINE_ANSWERS, VISIT_VARIATIONS } from './demoReportAnswers';
-import { pickCyclic } from './sequences';
+import { getDateFromToday, pickCyclic } from './sequences';
 
-// Each report renders a PDF, so only the first devices get one.
-const REPORT_COUNT = 8;
+// Each report renders a PDF, so only the first devices and the recently serviced ones get one.
+const FIRST_DEVICE_COUNT = 3;
+const RECENT_DAY_COUNT = 12;
 const DAILY_RUN_HOURS = 16;
 const SERVICE_INTERVAL_RUN_HOURS = 4000;
 const SERVICE_COST_PER_KW = 80;
@@ -40,7 +41,11 @@ function buildSubmission(device: Device, index: number): ReportSubmission {
 }
 
 export async function loadReports({ sessions, devices }: DemoContext): Promise<void> {
-  for (const [index, { id, responsibleEngineerId }] of devices.slice(0, REPORT_COUNT).entries()) {
+  const recentDate = getDateFromToday(-RECENT_DAY_COUNT);
+  for (const [index, { id, responsibleEngineerId, lastMaintenanceAt }] of devices.entries()) {
+    const isRecent = lastMaintenanceAt !== null && lastMaintenanceAt >= recentDate;
+    if (index >= FIRST_DEVICE_COUNT && !isRecent) continue;
+
     const { call } =
       responsibleEngineerId === sessions.engineer.user.id
         ? sessions.engineer

@@ -68,12 +68,12 @@ export function createReportFormStore({
         }),
 
       applyPrefill: (prefilledFields, previousAnswers) => {
+        const { isStarted, fields: currentFields } = get();
         // In a started form the user may have typed or checked any value, so none is replaced.
-        const keptFields = get().isStarted ? get().fields : {};
-        set({
-          fields: updateDerivedFields(items, { ...prefilledFields, ...keptFields }),
-          previousAnswers,
-        });
+        const keptFields = isStarted ? currentFields : {};
+        const fields = updateDerivedFields(items, { ...prefilledFields, ...keptFields });
+        set({ fields, previousAnswers });
+        if (isStarted && Object.keys(fields).some((key) => !currentFields[key])) saveChanges({});
       },
 
       openStep: (stepIndex) =>

@@ -18,7 +18,7 @@ it('starts a report for a chosen device', async () => {
   await pressButton('New report');
   await pressButton(new RegExp(app.device.serialNo));
 
-  expect(await screen.findByText(`Report · ${app.device.serialNo}`)).toBeOnTheScreen();
+  expect(await screen.findByText(`${app.device.serialNo} · Report`)).toBeOnTheScreen();
 });
 
 it('resumes a draft', async () => {

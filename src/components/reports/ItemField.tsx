@@ -3,9 +3,9 @@ import { Keyboard, type TextInputProps } from 'react-native';
 import { useReportForm } from '../../hooks/reports/useReportForm';
 import type { ReportItem } from '../../types/api';
 import { getWarning, validateField } from '../../utils/reportValidation';
-import { SegmentedControl } from '../controls/SegmentedControl';
 import { Field } from '../forms/Field';
 import { TextField } from '../forms/TextField';
+import { ChoiceInput } from './ChoiceInput';
 import { NotMeasuredToggle } from './NotMeasuredToggle';
 import { PrefillChip } from './PrefillChip';
 
@@ -69,12 +69,7 @@ export function ItemField({ item }: Props): ReactElement {
   if (item.kind === 'choice') {
     return (
       <Field {...fieldProps} label={item.unit ? `${item.label}, ${item.unit}` : item.label}>
-        <SegmentedControl
-          accessibilityLabel={item.label}
-          options={item.options}
-          value={input}
-          onChange={handleSelect}
-        />
+        <ChoiceInput item={item} value={input} onChange={handleSelect} />
         {toggle}
       </Field>
     );

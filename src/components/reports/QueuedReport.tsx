@@ -47,7 +47,7 @@ export function QueuedReport({ entry }: Props): ReactElement {
   return (
     <Screen>
       <HeaderBar
-        title={joinDetails('Report', entry.payload.device.serialNo)}
+        title={joinDetails(entry.payload.device.serialNo, 'Report')}
         actions={<QueueStatusChip entry={entry} />}
       />
       <MessageState {...(entry.rejection ? REJECTED_STATE : unsentState)} />

@@ -33,7 +33,7 @@ export function ReportFormHeader(): ReactElement {
   return (
     <View style={styles.header}>
       <HeaderBar
-        title={joinDetails('Report', serialNo)}
+        title={joinDetails(serialNo, 'Report')}
         actions={hasDraft && !hasWriteError && <SavedLabel />}
       />
       <Row role="tablist" style={styles.tabs}>

@@ -1,4 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useReportForm } from '../../hooks/reports/useReportForm';
 import type { ReportSection } from '../../types/api';
 import { Button } from '../controls/Button';
@@ -41,15 +42,17 @@ export function SectionStep({ section, stepIndex }: Props): ReactElement {
         {targetKey === null ? (
           <Row>
             {stepIndex > 0 && (
-              <Button label="Back" variant="secondary" onPress={() => openStep(stepIndex - 1)} />
+              <View style={styles.backButton}>
+                <Button label="Back" variant="secondary" onPress={() => openStep(stepIndex - 1)} />
+              </View>
             )}
-            <Column isFlexible>
+            <View style={styles.nextButton}>
               <Button
                 label={`Next: ${sections[stepIndex + 1]?.shortTitle ?? 'Review'}`}
                 trailingIcon="arrow-forward"
                 onPress={() => openStep(stepIndex + 1)}
               />
-            </Column>
+            </View>
           </Row>
         ) : (
           <Button
@@ -62,3 +65,9 @@ export function SectionStep({ section, stepIndex }: Props): ReactElement {
     </FieldRegistryContext>
   );
 }
+
+// Unlike a ButtonRow these never stack, which would leave little room above the keyboard.
+const styles = StyleSheet.create({
+  backButton: { flexGrow: 1 },
+  nextButton: { flexGrow: 1, flexShrink: 1 },
+});

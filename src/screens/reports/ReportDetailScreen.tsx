@@ -17,7 +17,7 @@ function SubmittedReport({ reportId }: { reportId: string }): ReactElement {
     return (
       <PdfDocumentView
         path={report.pdfPath}
-        title={joinDetails('Report', report.serialNo)}
+        title={joinDetails(report.serialNo, 'Report')}
         fileName={`Maintenance report ${report.serialNo} ${report.submitDate}.pdf`}
       />
     );

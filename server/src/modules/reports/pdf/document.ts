@@ -92,10 +92,7 @@ function buildDocument(input: PdfInput): TDocumentDefinitions {
       buildSummary(input),
       buildHistoryCharts(input),
       buildEstimateNotes(input),
-      {
-        pageBreak: 'before',
-        stack: sections.map((section) => buildAnswerSection(section, input.answers)),
-      },
+      ...sections.map((section) => buildAnswerSection(section, input.answers)),
       buildSignOff(input),
     ],
   };
