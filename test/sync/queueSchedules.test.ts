@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { buildAlert } from '../support/records';
 import { buildResponse, createTestQueue, throwNetworkError } from '../support/testQueue';
 
-const SCHEDULE_COUNT = Number(process.env.QUEUE_SCHEDULE_COUNT ?? 100);
+const SCHEDULE_COUNT = Number(process.env.QUEUE_SCHEDULE_COUNT ?? 300);
 const SEED = Number(process.env.QUEUE_SCHEDULE_SEED ?? 1);
 const TIMEOUT_MS = 60_000 + SCHEDULE_COUNT * 200;
 const SIGN_IN_MS = 100;
