@@ -64,7 +64,7 @@ export function describeOperation<Type extends OperationType>(
   return DEFINITIONS[operation.type].describe(operation.payload);
 }
 
-export function describeRejection(type: OperationType, rejection: Rejection): string {
+function describeRejection(type: OperationType, rejection: Rejection): string {
   return (
     DEFINITIONS[type].describeRejection?.(rejection) ??
     describeError(new ApiError('http', rejection.status, rejection.problem))
