@@ -60,7 +60,7 @@ export const SCRIPTED_INCIDENTS: Incident[] = [
   buildIncident(4, 'overcurrent', 19, 0.075),
   buildIncident(8, 'low_freq', 31, 0.5),
   buildIncident(12, 'high_temp', 76, 1.5),
-  { ...buildIncident(16, 'fault', 122, 2), faultCode: 'E07' },
+  { ...buildIncident(16, 'fault', 122, 2), faultCode: 'E08' },
   buildIncident(21, 'low_air', 200, 3),
   buildIncident(35, 'overload', 410, 1),
 ];
