@@ -25,7 +25,11 @@ type RouteWithoutParams = {
   [Name in RouteName]: undefined extends RootStackParams[Name] ? Name : never;
 }[RouteName];
 
-type TileCounts = { summary: HomeSummary | undefined };
+type TileCounts = {
+  summary: HomeSummary | undefined;
+  reportDraftCount: number;
+  unsentDefectCount: number;
+};
 
 type ModuleTile = Presentation & {
   routeName: RouteWithoutParams;
@@ -60,6 +64,7 @@ const MODULES: AppModule[] = [
       tone: 'violet',
       routeName: 'CustomerList',
       description: 'Contacts, follow-ups',
+      getStatus: ({ summary }) => describeCount(summary?.dueFollowUpCount, 'to follow up'),
     },
   },
   {
@@ -95,6 +100,7 @@ const MODULES: AppModule[] = [
       tone: 'orange',
       routeName: 'ReportList',
       description: 'Maintenance visits',
+      getStatus: ({ reportDraftCount }) => describeCount(reportDraftCount, 'draft', 'drafts'),
     },
   },
   {
@@ -128,6 +134,9 @@ const MODULES: AppModule[] = [
       tone: 'violet',
       routeName: 'OrderList',
       description: 'After-sales work',
+      getStatus: ({ summary }) =>
+        describeCount(summary?.orderCounts.inProgress, 'in progress') ??
+        describeCount(summary?.orderCounts.open, 'open'),
     },
   },
   {
@@ -139,6 +148,7 @@ const MODULES: AppModule[] = [
       tone: 'warning',
       routeName: 'DefectList',
       description: 'Photos and video',
+      getStatus: ({ unsentDefectCount }) => describeCount(unsentDefectCount, 'not uploaded'),
     },
   },
   {
@@ -207,7 +217,5 @@ export function listModuleRoutes(user: CurrentUser): ModuleRoute[] {
 }
 
 export function listModuleTiles(user: CurrentUser): ModuleTile[] {
-  return filterPermitted(MODULES, user).flatMap(({ tile, routes }) =>
-    tile && routes.length > 0 ? tile : [],
-  );
+  return filterPermitted(MODULES, user).flatMap(({ tile }) => tile ?? []);
 }

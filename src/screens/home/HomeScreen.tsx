@@ -10,9 +10,12 @@ import { Row } from '../../components/layout/Flex';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { QueueBanner } from '../../components/queue/QueueBanner';
+import { ContinueReportCard } from '../../components/reports/ContinueReportCard';
 import { StaleChip } from '../../components/states/StaleChip';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useHomeSummary } from '../../hooks/home/useHomeSummary';
+import { useQueueEntries } from '../../hooks/queue/useQueue';
+import { useReportDrafts } from '../../hooks/reports/useReports';
 import { listModuleTiles } from '../../navigation/modules';
 import type { ScreenProps } from '../../navigation/types';
 import { colors, radii } from '../../theme';
@@ -20,10 +23,12 @@ import { colors, radii } from '../../theme';
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const user = useCurrentUser();
   const { data: summary, error, staleSince, refetch } = useHomeSummary();
+  const reportDraftCount = useReportDrafts().length;
+  const unsentDefectCount = useQueueEntries('createDefect').length;
 
   const tiles = listModuleTiles(user).map((tile) => ({
     ...tile,
-    caption: tile.getStatus?.({ summary }) || tile.description,
+    caption: tile.getStatus?.({ summary, reportDraftCount, unsentDefectCount }) || tile.description,
     onPress: () => navigation.dispatch(CommonActions.navigate(tile.routeName)),
   }));
 
@@ -46,6 +51,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
               onPress={() => void refetch()}
             />
           )}
+          <ContinueReportCard />
           {summary && (
             <>
               <DueFollowUpsCard

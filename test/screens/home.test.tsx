@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+import { getDateFromToday } from '../../dev/demo/sequences';
+import { buildDevice } from '../support/records';
+import { waitForStoredText } from '../support/storage';
+import { launchApp, pressButton, waitForTextRemoval } from '../support/testApp';
+
+const COMMON_TILES = ['Devices', 'Certification', 'Toolbox'];
+const FIELD_TILES = ['Alerts', 'Reports', 'Nearby', 'Service orders', 'Post-treatment stock'];
+const WORKSHOP_TILES = ['Defects', 'Quality files'];
+const SALES_TILES = ['My customers', 'Filing', 'Machine stock'];
+const ALL_TILES = [...COMMON_TILES, ...FIELD_TILES, ...WORKSHOP_TILES, ...SALES_TILES];
+
+it.each([
+  [['engineer'], [...COMMON_TILES, ...FIELD_TILES, ...WORKSHOP_TILES]],
+  [['sales'], [...COMMON_TILES, ...FIELD_TILES, ...SALES_TILES]],
+  [['inspector'], [...COMMON_TILES, ...WORKSHOP_TILES]],
+  [['sales', 'inspector'], ALL_TILES],
+  [['admin'], ALL_TILES],
+])('shows the tiles of the roles %j', async (roles, expectedTiles) => {
+  await launchApp({ roles });
+
+  expect(ALL_TILES.filter((label) => screen.queryByText(label))).toEqual(expectedTiles);
+});
+
+it('hides a module after the server answers 403 for it', async () => {
+  const app = await launchApp();
+  await app.waitForReferenceData('deviceIndex');
+  app.account.roles = ['inspector'];
+  app.server.refuse('listAlerts', 403, 'forbidden');
+
+  await pressButton(/^Alerts/);
+
+  await waitForTextRemoval('Alerts');
+  expect(await screen.findByText('Quality files')).toBeOnTheScreen();
+});
+
+it("lists the machines of a sales user's customers that need service", async () => {
+  const device = buildDevice({ dueStatus: 'due_soon', nextMaintenanceAt: getDateFromToday(3) });
+
+  await launchApp({ roles: ['sales'], records: { devices: [device] } });
+
+  expect(await screen.findByText(device.serialNo)).toBeOnTheScreen();
+  expect(screen.getByText('Due in 3 days')).toBeOnTheScreen();
+});
+
+it('shows cached counts before the server has answered', async () => {
+  const app = await launchApp({ records: { devices: [buildDevice({ online: false })] } });
+  await waitForStoredText('deviceCounts');
+  app.platform.server.adapter = () => new Promise(() => undefined);
+
+  await app.restart();
+
+  expect(await screen.findByText('1 offline')).toBeOnTheScreen();
+});
