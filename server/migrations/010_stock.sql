@@ -1,9 +1,12 @@
 -- Up Migration
 
+-- Compares runs of digits as numbers, so that PM-75 sorts before PM-110.
+CREATE COLLATION natural_order (provider = icu, locale = 'und-u-kn');
+
 CREATE TABLE stock_items (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   category text NOT NULL CHECK (category IN ('machine', 'tank', 'dryer', 'filter', 'drain')),
-  model text NOT NULL,
+  model text COLLATE natural_order NOT NULL,
   direct integer NOT NULL DEFAULT 0 CHECK (direct >= 0),
   distributor integer NOT NULL DEFAULT 0 CHECK (distributor >= 0),
   public integer NOT NULL DEFAULT 0 CHECK (public >= 0),

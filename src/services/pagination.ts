@@ -3,15 +3,21 @@ import { requestJson } from './apiClient';
 
 const MAX_PAGE_SIZE = 200;
 
-/** Downloads every page of a small list, such as a catalogue that is kept for offline use. */
-export async function fetchAllPages<Item>(url: string, query: object = {}): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: string | null = null;
-  do {
-    const params: object = { ...query, cursor, limit: MAX_PAGE_SIZE };
-    const page = await requestJson<Page<Item>>({ url, params });
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor !== null);
-  return items;
+/** Downloads every page of a small list, and returns the first page with the items of all. */
+export async function fetchMergedPage<Result extends Page<unknown>>(url: string): Promise<Result> {
+  const fetchPage = (cursor?: string): Promise<Result> =>
+    requestJson({ url, params: { cursor, limit: MAX_PAGE_SIZE } });
+
+  const mergedPage = await fetchPage();
+  while (mergedPage.nextCursor) {
+    const { items, nextCursor } = await fetchPage(mergedPage.nextCursor);
+    mergedPage.items.push(...items);
+    mergedPage.nextCursor = nextCursor;
+  }
+  return mergedPage;
+}
+
+/** Downloads every item of a catalogue that is kept for offline use. */
+export async function fetchAllPages<Item>(url: string): Promise<Item[]> {
+  return (await fetchMergedPage<Page<Item>>(url)).items;
 }

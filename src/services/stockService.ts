@@ -1,10 +1,10 @@
 import type { Stock } from '../types/api';
-import { requestJson } from './apiClient';
+import { fetchMergedPage } from './pagination';
 
 export function fetchMachineStock(): Promise<Stock> {
-  return requestJson({ url: '/stock/machines' });
+  return fetchMergedPage('/stock/machines');
 }
 
 export function fetchPostTreatmentStock(): Promise<Stock> {
-  return requestJson({ url: '/stock/post-treatment' });
+  return fetchMergedPage('/stock/post-treatment');
 }

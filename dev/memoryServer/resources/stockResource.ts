@@ -4,7 +4,12 @@ import type { MemoryResource } from '../types';
 export type StockRecords = { machineStock: Stock; postTreatmentStock: Stock };
 
 function buildEmptyStock(): Stock {
-  return { items: [], totals: { direct: 0, distributor: 0, public: 0 }, loadedAt: null };
+  return {
+    items: [],
+    nextCursor: null,
+    totals: { direct: 0, distributor: 0, public: 0 },
+    loadedAt: null,
+  };
 }
 
 export const stockResource: MemoryResource<StockRecords> = {

@@ -1,5 +1,6 @@
 import { sendJson } from '../../http/responses.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
+import { pageQuerySchema } from '../../http/schemas.ts';
 import { requirePermission } from '../auth/guards.ts';
 import { stockSchema } from './schemas.ts';
 import { getStock } from './service.ts';
@@ -11,8 +12,9 @@ export const stockRoutes: Route[] = [
     path: '/stock/machines',
     summary: 'Get the stock of whole machines by model and channel',
     guard: requirePermission('machineStock.read'),
+    query: pageQuerySchema,
     response: sendJson(stockSchema),
-    handle: ({ context }) => getStock(context, ['machine']),
+    handle: ({ context, query }) => getStock(context, ['machine'], query),
   }),
   defineRoute({
     operationId: 'getPostTreatmentStock',
@@ -20,7 +22,8 @@ export const stockRoutes: Route[] = [
     path: '/stock/post-treatment',
     summary: 'Get the stock of tanks, dryers, filters and drains by model and channel',
     guard: requirePermission('postTreatmentStock.read'),
+    query: pageQuerySchema,
     response: sendJson(stockSchema),
-    handle: ({ context }) => getStock(context, ['tank', 'dryer', 'filter', 'drain']),
+    handle: ({ context, query }) => getStock(context, ['tank', 'dryer', 'filter', 'drain'], query),
   }),
 ];

@@ -9,7 +9,6 @@ export type StockCategory = z.infer<typeof stockCategorySchema>;
 const stockQuantitiesSchema = z
   .object({ direct: z.int(), distributor: z.int(), public: z.int() })
   .meta({ id: 'StockQuantities' });
-export type StockQuantities = z.infer<typeof stockQuantitiesSchema>;
 
 const stockItemSchema = z
   .object({
@@ -22,7 +21,8 @@ const stockItemSchema = z
 
 export const stockSchema = z
   .object({
-    items: z.array(stockItemSchema).describe('Every model, in natural order: PM-75 before PM-110'),
+    items: z.array(stockItemSchema).describe('In natural order: PM-75 before PM-110'),
+    nextCursor: z.string().nullable(),
     totals: stockQuantitiesSchema,
     loadedAt: timestampSchema.nullable().describe('The last import; null before the first'),
   })

@@ -1,30 +1,33 @@
 import type { Context } from '../../context.ts';
-import type { Stock, StockCategory, StockQuantities } from './schemas.ts';
+import { fetchPage, type PageQuery } from '../../database/pagination.ts';
+import type { Stock, StockCategory } from './schemas.ts';
 
-const naturalOrder = new Intl.Collator('en', { numeric: true });
+const CHANNELS = ['direct', 'distributor', 'public'] as const;
 
-function sumChannel(items: StockQuantities[], channel: keyof StockQuantities): number {
-  return items.reduce((total, item) => total + item[channel], 0);
-}
+/** Returns one page of the stock in `categories`, with the totals of all pages. */
+export async function getStock(
+  { database }: Context,
+  categories: StockCategory[],
+  query: PageQuery,
+): Promise<Stock> {
+  const stockItems = database.selectFrom('stockItems').where('category', 'in', categories);
 
-/** Not paginated: there is one row per model, and the app filters them without a connection. */
-export async function getStock({ database }: Context, categories: StockCategory[]): Promise<Stock> {
-  const rows = await database
-    .selectFrom('stockItems')
-    .selectAll()
-    .where('category', 'in', categories)
-    .orderBy('loadedAt', 'desc')
-    .execute();
-
-  return {
-    items: rows
-      .map(({ loadedAt, ...item }) => item)
-      .sort((a, b) => naturalOrder.compare(a.model, b.model)),
-    totals: {
-      direct: sumChannel(rows, 'direct'),
-      distributor: sumChannel(rows, 'distributor'),
-      public: sumChannel(rows, 'public'),
+  const page = await fetchPage(
+    stockItems.select(['id', 'category', 'model', ...CHANNELS]),
+    {
+      direction: 'asc',
+      columns: ['model', 'category'],
+      getValues: (item) => [item.model, item.category],
     },
-    loadedAt: rows[0]?.loadedAt ?? null,
-  };
+    query,
+  );
+  const { loadedAt, ...totals } = await stockItems
+    .select((builder) => [
+      builder.fn.max<string | null>('loadedAt').as('loadedAt'),
+      ...CHANNELS.map((channel) =>
+        builder.fn.coalesce(builder.fn.sum<number>(channel), builder.lit(0)).as(channel),
+      ),
+    ])
+    .executeTakeFirstOrThrow();
+  return { ...page, totals, loadedAt };
 }
