@@ -4,6 +4,7 @@ import { buildManualUpload } from '../dev/demo/demoManual';
 import { getPdfPage, getPdfViewer, goToPdfPage, waitForPdfPage } from './support/documentSteps';
 import { callAsAdmin, createSession, generateSuffix } from './support/factories';
 import { getVisibleText, goOffline, openApp, pressButton } from './support/phone';
+import { TEST_PREVIEW_URL } from './support/testEnvironment';
 
 const PAGE_COUNT = 40;
 // The size of pdf.js's page cache.
@@ -49,6 +50,17 @@ async function buildChinesePdf(text) {
   node.addContentStream(
     context.register(context.stream(`BT /F1 40 Tf 50 740 Td <${hexText}> Tj ET`)),
   );
+  return pdfDocument.save();
+}
+
+/** Has one link that covers its page, and a script that runs on opening in a desktop reader. */
+async function buildInteractivePdf() {
+  const pdfDocument = await PDFDocument.create();
+  const { context } = pdfDocument;
+  const action = { S: 'URI', URI: PDFString.of(TEST_PREVIEW_URL) };
+  const link = context.obj({ Type: 'Annot', Subtype: 'Link', Rect: [0, 0, 595, 842], A: action });
+  pdfDocument.addPage().node.addAnnot(context.register(link));
+  pdfDocument.addJavaScript('main', 'app.alert("Opened")');
   return pdfDocument.save();
 }
 
@@ -124,6 +136,16 @@ test('a damaged PDF shows an error instead of an empty viewer', async ({ page })
   await openManual(page, '%PDF-1.7 no objects %%EOF');
 
   await expect(getVisibleText(page, "Couldn't read this document")).toBeVisible();
+});
+
+test("a PDF's web link and script are inert", async ({ page }) => {
+  const dialogs = [];
+  page.on('dialog', (dialog) => dialogs.push(dialog));
+
+  await openManual(page, await buildInteractivePdf());
+
+  await expect(getPdfPage(page, 1).locator('a')).toHaveAttribute('href', '');
+  expect(dialogs).toEqual([]);
 });
 
 test('the viewer page cannot make a request, even to its own origin', async ({ page }) => {

@@ -67,7 +67,7 @@ test('unknown fault code', async ({ page }) => {
   await captureScreen(page, 'fault-code-unknown');
 
   await pressButton(page, 'Search all codes');
-  await page.getByLabel('Code or description').fill('E99');
+  await page.getByLabel('Code or fault name').fill('E99');
   await captureScreen(page, 'fault-codes-no-results');
 });
 

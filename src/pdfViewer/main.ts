@@ -16,6 +16,12 @@ declare const ReactNativeWebView: { postMessage: (message: string) => void };
 // A page zoomed beyond the limit gets a second, sharp canvas for its visible part.
 const MAX_CANVAS_PIXELS = 3_000_000;
 
+const FAILURES_BY_ERROR_NAME: Record<string, ViewerFailure> = {
+  PasswordException: 'password_required',
+  InvalidPDFException: 'damaged_file',
+  UnknownErrorException: 'damaged_file',
+};
+
 const container = document.querySelector<HTMLDivElement>('#container');
 if (!container) throw new Error('The viewer page has no #container element');
 
@@ -49,10 +55,6 @@ function reportPagePosition(): void {
 
   reportedPageNumber = pageNumber;
   postEvent({ type: 'page_shown', pageNumber, pageCount: viewer.pagesCount });
-}
-
-function classifyFailure(error: Error): ViewerFailure {
-  return error.name === 'PasswordException' ? 'password_required' : 'damaged_file';
 }
 
 function startWorker(): Worker {
@@ -90,7 +92,10 @@ function handleMessage({ data }: MessageEvent<string>): void {
   switch (command.type) {
     case 'open':
       openDocument(command.url).catch((error: Error) =>
-        postEvent({ type: 'failed', reason: classifyFailure(error) }),
+        postEvent({
+          type: 'failed',
+          reason: FAILURES_BY_ERROR_NAME[error.name] ?? 'viewer_crashed',
+        }),
       );
       break;
     case 'zoom':

@@ -26,7 +26,7 @@ describe('fault codes', () => {
     await pressButton(/^Toolbox/);
     await pressButton(/^Fault codes/);
 
-    await enterText('Code or description', 'e-12');
+    await enterText('Code or fault name', 'e-12');
     await waitForTextRemoval('Overload');
     await pressButton(/Phase loss/);
 

@@ -34,7 +34,7 @@ export function PdfFailureState({ reason, onRestart, onDownloadAgain }: Props): 
           icon="document-outline"
           tone="error"
           title="The viewer stopped"
-          message="This phone may be low on memory or storage. The document is still on it."
+          message="This phone may be low on memory or need an update. You can also share the document to another PDF app."
           actions={<Button label="Retry" icon="refresh" onPress={onRestart} />}
         />
       );

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../context/RuntimeContext';
 import type { ViewerEvent } from '../../pdfViewer/messages';
@@ -9,6 +9,9 @@ import { PdfExportBar } from './PdfExportBar';
 import { PdfFailureState } from './PdfFailureState';
 import { PdfLoadingState } from './PdfLoadingState';
 
+// A WebView that is too old to run the viewer's script sends no event at all.
+const FIRST_PAGE_TIMEOUT_MS = 60_000;
+
 type Props = { localPath: string; fileName: string; onDownloadAgain: () => Promise<void> };
 
 /** Shows a PDF that is on this phone. */
@@ -16,6 +19,15 @@ export function PdfReader({ localPath, fileName, onDownloadAgain }: Props): Reac
   const { documents } = usePlatform();
   const viewerRef = useRef<PdfViewerHandle>(null);
   const [lastEvent, setLastEvent] = useState<ViewerEvent | null>(null);
+
+  useEffect(() => {
+    if (lastEvent !== null) return;
+    const timer = setTimeout(
+      () => setLastEvent({ type: 'failed', reason: 'viewer_crashed' }),
+      FIRST_PAGE_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [lastEvent]);
 
   function restartViewer(): void {
     setLastEvent(null);

@@ -20,7 +20,7 @@ export function CatalogueCard({ badge, title, summary, chip, onPress }: Props): 
     <Card onPress={onPress}>
       <Row gap="md">
         {badge}
-        <Column gap="xxs" isFlexible>
+        <Column gap={chip ? 'xs' : 'xxs'} isFlexible>
           <AppText variant="row" numberOfLines={3}>
             {title}
           </AppText>

@@ -49,7 +49,11 @@ export function SavingsResult(): ReactElement {
       <Column gap="xxs" accessible aria-live="polite">
         <Row isSpread isWrapping>
           <AppText variant="row">Annual saving</AppText>
-          <StatusChip icon="leaf" tone="success" label={`${formatNumber(savedPercent, 1)}% less`} />
+          <StatusChip
+            icon="leaf"
+            tone="success"
+            label={`${formatNumber(savedPercent, 1)}% less energy`}
+          />
         </Row>
         <AppText variant="display" color={tones.success.text}>
           {formatSaving(annualSaving)}

@@ -16,7 +16,7 @@ export function FaultCodeListScreen({ navigation }: ScreenProps<'FaultCodeList'>
   return (
     <Screen>
       <LargeTitleHeader title="Fault codes" staleSince={faultCodes.staleSince}>
-        <SearchField search={search} placeholder="Code or description" />
+        <SearchField search={search} placeholder="Code or fault name" />
       </LargeTitleHeader>
       <ResourceList
         resource={faultCodes}
