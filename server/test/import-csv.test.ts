@@ -21,6 +21,7 @@ describe('layouts', () => {
     ['a separator declaration', 'sep=|\nserialNo|model\n007|Kühler 7,5 kW'],
     ['a title above the header', 'Fleet list, 2026\n\nserialNo;model\n007;Kühler 7,5 kW'],
     ['blank rows', 'serialNo;model\n\n;\n007;Kühler 7,5 kW\n  \n;\n'],
+    ['a line of dashes', 'serialNo;model\n---;---\n007;Kühler 7,5 kW'],
     ['a repeated header', 'serialNo;model\n007;Kühler 7,5 kW\nserialNo;model'],
     ['spaces around values', 'serialNo , model\n 007 , "Kühler 7,5 kW"'],
     ['a text formula', 'serialNo;model\n="007";Kühler 7,5 kW'],

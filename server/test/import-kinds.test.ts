@@ -11,7 +11,7 @@ import {
   importFile,
   listStoredRows,
 } from './support/imports.ts';
-import { overrideConfig } from './support/server.ts';
+import { context, overrideConfig } from './support/server.ts';
 
 beforeEach(deleteImportedRows);
 
@@ -95,6 +95,20 @@ describe('devices', () => {
     await importFile('devices', ['serialNo,model,lastMaintenanceAt', 'A1,PM-75,2020-01-01']);
 
     expect(await listStoredRows('alerts', 'id')).toMatchObject([{ type: 'maintenance' }]);
+  });
+
+  it('keeps the position index compact for a file that is sorted by position', async () => {
+    const lines = Array.from(
+      { length: 2000 },
+      (_, index) => `A${index},M,${25 + index / 10_000},${110 + index / 100}`,
+    );
+
+    await importFile('devices', ['serialNo,model,lat,lng', ...lines]);
+
+    const { rows } = await context.pool.query(
+      `SELECT pg_relation_size('devices_unit_vector_idx') / count(*) AS bytes_per_device FROM devices`,
+    );
+    expect(rows[0].bytes_per_device).toBeLessThan(500);
   });
 
   it('creates one model for spellings that differ in case', async () => {

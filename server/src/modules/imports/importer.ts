@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Tables } from '../../database/tables.ts';
 import type { Column, ImportContext, ImportDefinition, Write } from './definition.ts';
 import { createDuplicateFilter } from './duplicates.ts';
@@ -8,7 +9,6 @@ import { executeWrites, refreshStatistics } from './repository.ts';
 import { RowErrorCollector } from './row-errors.ts';
 import { createRowParser, type ParsedRow } from './row-parser.ts';
 
-/** Keeps an INSERT of the widest kind below PostgreSQL's limit of 65,535 parameters. */
 const BATCH_ROW_COUNT = 2000;
 
 export type ProgressListener = (processedRowCount: number, totalRowCount: number) => void;
@@ -52,10 +52,17 @@ async function importTable<Row, TableName extends keyof Tables>(
     createDuplicateFilter(transaction, key, errors),
   );
 
-  let createdCount = 0;
-  for (let startIndex = 0; startIndex < table.rows.length; startIndex += BATCH_ROW_COUNT) {
+  async function parseBatch(startIndex: number): Promise<ParsedRow<Row>[]> {
+    // Lets the previous batch's write start, so that the database works during the parsing.
+    await setImmediate();
     const batch = table.rows.slice(startIndex, startIndex + BATCH_ROW_COUNT);
-    let rows = batch.flatMap((row) => parseRow(row) ?? []);
+    return batch.flatMap((row) => parseRow(row) ?? []);
+  }
+
+  let createdCount = 0;
+  let rows = await parseBatch(0);
+  for (let startIndex = 0; startIndex < table.rows.length; startIndex += BATCH_ROW_COUNT) {
+    const endIndex = Math.min(startIndex + BATCH_ROW_COUNT, table.rows.length);
     for (const removeDuplicates of duplicateFilters) rows = await removeDuplicates(rows);
 
     const mapRow = await definition.prepareBatch(
@@ -63,8 +70,13 @@ async function importTable<Row, TableName extends keyof Tables>(
       rows.map(({ values }) => values),
     );
     const writes = mapToWrites(rows, mapRow, errors);
-    createdCount += await executeWrites(transaction, definition.target, writes);
-    onProgress?.(startIndex + batch.length, table.rows.length);
+    const insertCount = executeWrites(transaction, definition.target, writes);
+    const nextRows = parseBatch(endIndex);
+    // Both must settle before either throws, or a write could follow the rollback.
+    await Promise.allSettled([insertCount, nextRows]);
+    createdCount += await insertCount;
+    rows = await nextRows;
+    onProgress?.(endIndex, table.rows.length);
   }
   errors.throwIfAny();
 

@@ -22,6 +22,22 @@ export function buildAnyFilter(column: string, values: Names): Expression<SqlBoo
   return sql<SqlBool>`${sql.ref(column)} = ANY (${values})`;
 }
 
+/**
+ * Matches the records with one of `foldedNames` or `ids`. Each name gets its own lookup, because for
+ * `= ANY` on a table without statistics the planner can choose a plan that takes seconds per batch.
+ */
+function buildKeyFilter(
+  table: string,
+  foldedColumn: string,
+  foldedNames: string[],
+  ids: string[],
+): Expression<SqlBool> {
+  return sql<SqlBool>`id = ANY (${ids}::uuid[] || ARRAY(
+    SELECT (SELECT id FROM ${sql.table(table)} WHERE ${sql.ref(foldedColumn)} = name)
+    FROM unnest(${foldedNames}::text[]) AS name
+  ))`;
+}
+
 /** Maps each of `names` to the record that has it as its folded name or as its id. */
 export async function findByName<Match extends { foldedName: string; id?: string }>(
   database: Database,
@@ -48,9 +64,7 @@ export function findCustomers(
     database
       .selectFrom('customers')
       .select(['id', 'foldedName'])
-      .where((builder) =>
-        builder.or([buildAnyFilter('foldedName', foldedNames), buildAnyFilter('id', ids)]),
-      )
+      .where(buildKeyFilter('customers', 'foldedName', foldedNames, ids))
       .execute(),
   );
 }
@@ -63,9 +77,7 @@ export function findDevices(
     database
       .selectFrom('devices')
       .select(['id', 'serialNo', 'customerId', 'foldedSerialNo as foldedName'])
-      .where((builder) =>
-        builder.or([buildAnyFilter('foldedSerialNo', foldedNames), buildAnyFilter('id', ids)]),
-      )
+      .where(buildKeyFilter('devices', 'foldedSerialNo', foldedNames, ids))
       .execute(),
   );
 }

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import type { Tables } from '../../database/tables.ts';
 import type { FoldFunction, Write, WriteTarget } from './definition.ts';
@@ -37,17 +37,25 @@ function convertToSnakeCase(name: string): string {
   return name.replaceAll(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 
+/** Passes `records` as one parameter, which is parsed much faster than a parameter per value. */
+function buildRecordset(
+  table: keyof Tables,
+  columns: string[],
+  records: Record<string, unknown>[],
+): Expression<unknown> {
+  const sqlNames = columns.map((column) => [column, convertToSnakeCase(column)] as const);
+  const rows = records.map((record) =>
+    Object.fromEntries(sqlNames.map(([column, sqlName]) => [sqlName, record[column]])),
+  );
+  return sql`json_populate_recordset(NULL::${sql.table(table)}, ${JSON.stringify(rows)})`;
+}
+
 async function updateRecords<TableName extends keyof Tables>(
   database: Database,
   { table, keyColumn, monotonicColumns, writesUnchangedRows = false }: WriteTarget<TableName>,
   records: Record<string, unknown>[],
 ): Promise<void> {
   const columns = [...new Set(records.flatMap(Object.keys))];
-  const sqlNames = columns.map((column) => [column, convertToSnakeCase(column)] as const);
-  const changes = records.map((record) =>
-    Object.fromEntries(sqlNames.map(([column, sqlName]) => [sqlName, record[column]])),
-  );
-
   const storedValues = columns.map((column) => sql.ref(`stored.${column}`));
   const mergedValues = columns.map((column) => {
     const merge = monotonicColumns?.includes(column) ? sql`greatest` : sql`coalesce`;
@@ -57,7 +65,7 @@ async function updateRecords<TableName extends keyof Tables>(
   await sql`
     UPDATE ${sql.table(table)} AS stored
     SET (${sql.join(columns.map((column) => sql.ref(column)))}) = ROW(${sql.join(mergedValues)})
-    FROM json_populate_recordset(NULL::${sql.table(table)}, ${JSON.stringify(changes)}) AS changes
+    FROM ${buildRecordset(table, columns, records)} AS changes
     WHERE ${sql.ref(`stored.${keyColumn}`)} = ${sql.ref(`changes.${keyColumn}`)}
       AND (
         ${writesUnchangedRows}
@@ -66,7 +74,41 @@ async function updateRecords<TableName extends keyof Tables>(
   `.execute(database);
 }
 
-/** Executes `writes` in at most two statements, and returns the number of inserts. */
+/**
+ * Positions inserted in sorted order make the GiST index on `devices.unit_vector` split on nearly
+ * every row: 100,000 devices then take minutes, and the index grows by a page per device.
+ */
+function shuffleRecords<Item>(records: Item[]): Item[] {
+  return records
+    .map((record) => ({ record, rank: Math.random() }))
+    .sort((a, b) => a.rank - b.rank)
+    .map(({ record }) => record);
+}
+
+/** Runs one statement per set of defined columns, so that the others take their defaults. */
+async function insertRecords(
+  database: Database,
+  table: keyof Tables,
+  records: Record<string, unknown>[],
+): Promise<void> {
+  const groups = new Map<string, { columns: string[]; members: Record<string, unknown>[] }>();
+  for (const record of shuffleRecords(records)) {
+    const columns = Object.keys(record).filter((column) => record[column] !== undefined);
+    const group = groups.get(columns.join()) ?? { columns, members: [] };
+    group.members.push(record);
+    groups.set(columns.join(), group);
+  }
+
+  for (const { columns, members } of groups.values()) {
+    const columnList = sql.join(columns.map((column) => sql.ref(column)));
+    await sql`
+      INSERT INTO ${sql.table(table)} (${columnList})
+      SELECT ${columnList} FROM ${buildRecordset(table, columns, members)}
+    `.execute(database);
+  }
+}
+
+/** Executes `writes`, and returns the number of inserts. */
 export async function executeWrites<TableName extends keyof Tables>(
   database: Database,
   target: WriteTarget<TableName>,
@@ -76,7 +118,7 @@ export async function executeWrites<TableName extends keyof Tables>(
   const inserts = writes.flatMap((write) => ('insert' in write ? [write.insert] : []));
 
   if (updates.length > 0) await updateRecords(database, target, updates);
-  if (inserts.length > 0) await database.insertInto(target.table).values(inserts).execute();
+  await insertRecords(database, target.table, inserts);
   return inserts.length;
 }
 

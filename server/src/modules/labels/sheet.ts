@@ -15,7 +15,9 @@ const LABEL_PADDING = 10;
 const MAX_PAYLOAD_BYTES = 500;
 /** pdfmake encodes each half of a surrogate pair separately, which is not valid UTF-8. */
 const SURROGATE_PAIR_PATTERN = /[\u{10000}-\u{10FFFF}]/u;
-const MAX_CAPTION_LENGTH = 28;
+/** Up to this size a code has so few, large modules that its quiet zone needs one more. */
+const SHORT_PAYLOAD_BYTES = 26;
+const MAX_CAPTION_LENGTH = 27;
 const SERIAL_FONT_SIZES = { min: 6, max: 14 };
 /** Average width of a bold capital or digit, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.62;
@@ -30,6 +32,12 @@ function validatePayload({ serialNo, qrCode }: LabelDevice): void {
     `The code of device ${serialNo} cannot be printed: ` +
     `it exceeds ${MAX_PAYLOAD_BYTES} bytes or has a character above U+FFFF`;
   throw new ValidationError([{ path: 'qrCode', message }]);
+}
+
+function buildCode(qrCode: string, size: number): Content {
+  const isShort = Buffer.byteLength(qrCode) <= SHORT_PAYLOAD_BYTES;
+  const dimensions = isShort ? { fit: size - LABEL_PADDING, padding: 1 } : { fit: size };
+  return { qr: qrCode, eccLevel: 'M', ...dimensions };
 }
 
 function buildCaption(text: string, fontSize: number): Content {
@@ -61,7 +69,7 @@ function buildLabel(
     absolutePosition: { x: x + LABEL_PADDING, y: y + LABEL_PADDING },
     columnGap: LABEL_PADDING,
     columns: [
-      { width: codeSize, stack: [{ qr: device.qrCode, fit: codeSize, eccLevel: 'M' }] },
+      { width: codeSize, stack: [buildCode(device.qrCode, codeSize)] },
       {
         width: textWidth,
         stack: [

@@ -20,7 +20,9 @@ function readNumber(text: string, separator: DecimalSeparator): number | undefin
   if (!match) return undefined;
 
   const [, sign, integerPart = '', fraction = '0', exponent = ''] = match;
-  return Number(`${sign}${integerPart.replaceAll(/\D/g, '')}.${fraction}${exponent}`);
+  const digits = integerPart.replaceAll(/\D/g, '');
+  if (exponent && digits !== integerPart) return undefined;
+  return Number(`${sign}${digits}.${fraction}${exponent}`);
 }
 
 function readInteger(text: string, separator: DecimalSeparator): number | undefined {

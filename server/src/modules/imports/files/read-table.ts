@@ -25,6 +25,11 @@ function isRepeatedHeader({ cells }: TableRow, { titles }: Header): boolean {
   return titles.every((title, index) => title === (cells[index] ?? ''));
 }
 
+/** True for a row of punctuation only, such as a line of dashes. */
+function isDivider({ cells }: TableRow): boolean {
+  return cells.every((cell) => cell === null || !/[\p{L}\p{N}]/u.test(formatCell(cell)));
+}
+
 function validateRows(rows: TableRow[], header: Header): void {
   const lastRow = rows.at(-1);
   if (!lastRow) throw new ImportFileError('The file has no rows below its header');
@@ -66,7 +71,7 @@ function buildTable(fileRows: TableRow[], columns: ExpectedColumn[], zeroPaddedW
   validateHeader(header);
 
   const rows = fileRows.filter(
-    (row) => row.rowNumber > header.rowNumber && !isRepeatedHeader(row, header),
+    (row) => row.rowNumber > header.rowNumber && !isRepeatedHeader(row, header) && !isDivider(row),
   );
   validateRows(rows, header);
   return { header, rows, ignoredColumns: listIgnoredColumns(rows, header), zeroPaddedWidth };
