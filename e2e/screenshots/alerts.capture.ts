@@ -15,6 +15,13 @@ test('alert list', async ({ page }) => {
   await captureDataStates(page, 'alert-list');
 });
 
+test('cleared alerts', async ({ page }) => {
+  await openDemo(page, 'engineer', 'alerts');
+  await page.getByRole('radio', { name: 'Cleared' }).click();
+  await waitUntilLoaded(page);
+  await captureScreen(page, 'alert-list-cleared');
+});
+
 test('acknowledge sheet', async ({ page }) => {
   await openDemo(page, 'engineer', 'alerts');
   await page.getByRole('button', { name: 'Acknowledge' }).first().click();

@@ -24,7 +24,7 @@ export const chartSizes = {
   denseLineWidth: 1.5,
   markerRadius: 4,
   haloRadius: 8,
-  minLabelledGapWidth: 18,
+  minLabelledGapWidth: 14,
   timeTickSpacing: 54,
   dashPattern: '4 4',
 } as const;

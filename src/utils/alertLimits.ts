@@ -7,7 +7,7 @@ const OVERCURRENT_FACTOR = 1.2;
 const LOW_FREQUENCY_FACTOR = 0.9;
 
 /** `value` is null if the model lacks the rating, in which case the server skips the rule. */
-export type AlertLimit = { type: AlertType; direction: 'from' | 'below'; value: number | null };
+type AlertLimit = { type: AlertType; direction: 'from' | 'below'; value: number | null };
 
 function scaleRating(rating: number | null, factor: number): number | null {
   return rating === null ? null : rating * factor;

@@ -73,6 +73,20 @@ it('keeps the note of a rejected acknowledgement and leaves the alert open', asy
   expect(screen.getByText('Not acknowledged')).toBeOnTheScreen();
 });
 
+it('sends a rejected acknowledgement again after its note is edited', async () => {
+  const { app, alert } = await openAlert();
+  app.server.refuse('acknowledgeAlert', 422);
+  await acknowledgeAlert('Cleaned the cooler');
+
+  await pressButton('Edit');
+  app.server.refusals.clear();
+  await enterText('Note', 'Replaced the cooler');
+  await pressButton('Acknowledge');
+
+  await waitForTextRemoval('Your acknowledgement');
+  expect(alert.ackNote).toBe('Replaced the cooler');
+});
+
 it('opens offline after a restart if a stored list holds the alert', async () => {
   const alert = buildAlert(buildDevice());
   const app = await launchApp({ path: 'alerts', records: { alerts: [alert] } });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { usePermission } from '../../context/AccountContext';
 import { useAlertTitle } from '../../hooks/alerts/useAlertTitle';
 import { useNow } from '../../hooks/useNow';
-import { colors } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { type AlertItem, needsAcknowledgement } from '../../utils/alertAcknowledgements';
 import { ALERT_TYPES } from '../../utils/alertTypes';
 import { formatAge } from '../../utils/dates';
@@ -12,7 +13,7 @@ import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 import { Card } from '../display/Card';
 import { CardHeader } from '../display/CardHeader';
-import { Row } from '../layout/Flex';
+import { Column, Row } from '../layout/Flex';
 import { QueueStatusChip } from '../queue/QueueStatusChip';
 import { RejectionActions } from '../queue/RejectionActions';
 import { AcknowledgementNote } from './AcknowledgementNote';
@@ -21,7 +22,7 @@ import { AlertCause } from './AlertCause';
 type Props = { alert: AlertItem; onPress: () => void; onAcknowledge: () => void };
 
 export function AlertCard({ alert, onPress, onAcknowledge }: Props): ReactElement {
-  const now = useNow();
+  const age = formatAge(alert.raisedAt, useNow());
   const title = useAlertTitle(alert);
   const canAcknowledge = usePermission('alerts.acknowledge') && needsAcknowledgement(alert);
   const { icon, tone } = ALERT_TYPES[alert.type];
@@ -29,17 +30,24 @@ export function AlertCard({ alert, onPress, onAcknowledge }: Props): ReactElemen
   return (
     <Card>
       <Touchable onPress={onPress}>
-        <CardHeader
-          icon={icon}
-          tone={alert.status === 'cleared' ? 'neutral' : tone}
-          title={title}
-          subtitle={joinDetails(alert.serialNo, alert.companyName)}
-          accessory={
-            <AppText variant="caption" color={colors.textSecondary}>
-              {formatAge(alert.raisedAt, now)}
-            </AppText>
-          }
-        />
+        <Row align="flex-start">
+          <Column isFlexible>
+            <CardHeader
+              icon={icon}
+              tone={alert.status === 'cleared' ? 'neutral' : tone}
+              title={title}
+              subtitle={joinDetails(alert.serialNo, alert.companyName)}
+            />
+          </Column>
+          <AppText
+            variant="caption"
+            color={colors.textSecondary}
+            aria-label={age}
+            style={styles.age}
+          >
+            {age.replace(/^just | ago$/, '')}
+          </AppText>
+        </Row>
       </Touchable>
       <Row isSpread>
         <AlertCause alert={alert} />
@@ -53,3 +61,5 @@ export function AlertCard({ alert, onPress, onAcknowledge }: Props): ReactElemen
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ age: { marginTop: spacing.xxs } });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { usePermission } from '../../context/AccountContext';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { Button } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
 import { BottomBar } from '../layout/BottomBar';
@@ -11,6 +12,8 @@ export function DeviceActionBar({ deviceId }: Props): ReactElement | null {
   const navigation = useNavigation();
   const canLogDefect = usePermission('defects.write');
   const canStartReport = usePermission('reports.write');
+  // With icons, the buttons would stack on a narrow screen.
+  const hasIcons = !useIsNarrowScreen();
   if (!canLogDefect && !canStartReport) return null;
 
   return (
@@ -19,7 +22,7 @@ export function DeviceActionBar({ deviceId }: Props): ReactElement | null {
         {canLogDefect && (
           <Button
             label="Log defect"
-            icon="camera"
+            icon={hasIcons ? 'camera' : undefined}
             variant="secondary"
             onPress={() => navigation.navigate('DefectForm', { deviceId })}
           />
@@ -27,7 +30,7 @@ export function DeviceActionBar({ deviceId }: Props): ReactElement | null {
         {canStartReport && (
           <Button
             label="Start report"
-            icon="document-text"
+            icon={hasIcons ? 'document-text' : undefined}
             onPress={() => navigation.navigate('ReportForm', { deviceId })}
           />
         )}

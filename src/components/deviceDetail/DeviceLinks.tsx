@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useDefectCounts } from '../../hooks/defects/useDefects';
+import { useQualityFile } from '../../hooks/quality/useQualityFiles';
 import { useInverterParams } from '../../hooks/telemetry/useTelemetry';
 import type { Device, DeviceSummary } from '../../types/api';
 import { formatNumber } from '../../utils/numbers';
+import { QUALITY_FILE_STATUSES } from '../../utils/qualityStages';
 import { LinkRow } from '../display/LinkRow';
 import { RowGroup } from '../display/RowGroup';
 
@@ -34,6 +36,20 @@ function DefectsLink({ deviceId }: { deviceId: string }): ReactElement {
       tone="warning"
       value={defectCount ? formatNumber(defectCount) : undefined}
       onPress={() => navigation.navigate('DefectList', { deviceId })}
+    />
+  );
+}
+
+function QualityFileLink({ qrCode }: { qrCode: string }): ReactElement {
+  const navigation = useNavigation();
+  const status = useQualityFile(qrCode).data?.status;
+  return (
+    <LinkRow
+      label="Quality file"
+      icon="ribbon"
+      tone="success"
+      value={status && QUALITY_FILE_STATUSES[status].label}
+      onPress={() => navigation.navigate('QualityFile', { qrCode })}
     />
   );
 }
@@ -74,14 +90,7 @@ export function DeviceLinks({ summary, device }: Props): ReactElement {
           onPress={() => navigation.navigate('OrderList', { deviceId })}
         />
       )}
-      {permissions.includes('quality.read') && (
-        <LinkRow
-          label="Quality file"
-          icon="ribbon"
-          tone="success"
-          onPress={() => navigation.navigate('QualityFile', { qrCode })}
-        />
-      )}
+      {permissions.includes('quality.read') && <QualityFileLink qrCode={qrCode} />}
       <LinkRow
         label="Manuals"
         icon="book"

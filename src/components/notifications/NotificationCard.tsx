@@ -23,7 +23,7 @@ export function NotificationCard({ notification, onPress }: Props): ReactElement
         <Column gap="xs" isFlexible>
           <AppText variant={read ? 'body' : 'label'}>{title}</AppText>
           <AppText color={colors.textSecondary}>{body}</AppText>
-          <Row isSpread>
+          <Row isSpread isWrapping>
             <AppText variant="caption" color={colors.textSecondary}>
               {joinDetails(label, formatDateTime(createdAt))}
             </AppText>

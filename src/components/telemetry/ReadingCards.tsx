@@ -1,6 +1,15 @@
 import type { ReactElement } from 'react';
-import { type DimensionValue, StyleSheet } from 'react-native';
-import { borderWidths, colors, radii, shadows, spacing, tones } from '../../theme';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import {
+  borderWidths,
+  colors,
+  radii,
+  shadows,
+  spacing,
+  type TextVariant,
+  tones,
+} from '../../theme';
 import type { ActiveAlert } from '../../types/api';
 import { hasMetricAlert } from '../../utils/alertTypes';
 import { formatMetricValue } from '../../utils/chartSeries';
@@ -10,11 +19,8 @@ import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { Column, Row } from '../layout/Flex';
 
-// The minimum width keeps a card's size steady as its value changes. Cards that need more wrap.
-const CARD_ROWS: { metrics: Metric[]; minWidth: DimensionValue }[] = [
-  { metrics: ['pressureBar', 'tempC'], minWidth: '44%' },
-  { metrics: ['currentA', 'freqHz', 'runHours'], minWidth: '30%' },
-];
+const PRIMARY_METRICS: Metric[] = ['pressureBar', 'tempC'];
+const SECONDARY_METRICS: Metric[] = ['currentA', 'freqHz', 'runHours'];
 
 type Props = {
   getValue: (metric: Metric) => number | null;
@@ -32,9 +38,10 @@ export function ReadingCards({
   selectedMetric,
   onSelect,
 }: Props): ReactElement {
+  const secondaryVariant = useIsNarrowScreen() ? 'row' : 'reading';
   const valueColor = isLive ? colors.text : colors.textSecondary;
 
-  function renderCard(metric: Metric, minWidth: DimensionValue): ReactElement {
+  function renderCard(metric: Metric, sizeStyle: ViewStyle, variant: TextVariant): ReactElement {
     const { label, unit } = METRICS[metric];
     const value = getValue(metric);
     const hasAlert = hasMetricAlert(activeAlerts, metric);
@@ -46,13 +53,17 @@ export function ReadingCards({
         aria-checked={metric === selectedMetric}
         aria-label={`${label}, ${spokenValue}${hasAlert ? ', active alert' : ''}`}
         onPress={() => onSelect(metric)}
-        style={[styles.card, { minWidth }, metric === selectedMetric && styles.selectedCard]}
+        style={[styles.card, sizeStyle, metric === selectedMetric && styles.selectedCard]}
       >
         <AppText variant="caption" color={colors.textSecondary}>
           {label}
         </AppText>
         <Row gap="xs" isSpread>
-          <AppText variant="reading" color={hasAlert ? tones.error.text : valueColor}>
+          <AppText
+            variant={variant}
+            style={styles.value}
+            color={hasAlert ? tones.error.text : valueColor}
+          >
             {formatReading(metric, value)}
             <AppText variant="caption" color={colors.textSecondary}>{` ${unit}`}</AppText>
           </AppText>
@@ -64,19 +75,22 @@ export function ReadingCards({
 
   return (
     <Column role="radiogroup" aria-label="Charted reading">
-      {CARD_ROWS.map(({ metrics, minWidth }, index) => (
-        <Row key={index} align="stretch" style={styles.row}>
-          {metrics.map((metric) => renderCard(metric, minWidth))}
-        </Row>
-      ))}
+      <Row align="stretch">
+        {PRIMARY_METRICS.map((metric) => renderCard(metric, styles.primaryCard, 'reading'))}
+      </Row>
+      <Row align="stretch" style={styles.secondaryRow}>
+        {SECONDARY_METRICS.map((metric) =>
+          renderCard(metric, styles.secondaryCard, secondaryVariant),
+        )}
+      </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap' },
+  secondaryRow: { flexWrap: 'wrap' },
   card: {
-    flexGrow: 1,
+    justifyContent: 'space-between',
     gap: spacing.xxs,
     paddingHorizontal: spacing.md - borderWidths.thick,
     paddingVertical: spacing.sm,
@@ -86,5 +100,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.control,
   },
+  primaryCard: { flex: 1 },
+  // The minimum width keeps a card's size steady as its value changes.
+  secondaryCard: { flexGrow: 1, minWidth: '29%' },
+  value: { fontVariant: ['tabular-nums'] },
   selectedCard: { borderColor: colors.primary },
 });
