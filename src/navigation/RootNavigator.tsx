@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { InAppNotification } from '../components/notifications/InAppNotification';
 import { AccountContext } from '../context/AccountContext';
 import { useRuntime } from '../context/RuntimeContext';
@@ -8,7 +8,7 @@ import { SignInScreen } from '../screens/account/SignInScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { useSessionStore } from '../stores/sessionStore';
 import { colors } from '../theme';
-import { buildLinkingOptions } from './linking';
+import { buildLinkingOptions, createLaunchUrlReader } from './linking';
 import { listModuleRoutes } from './modules';
 import type { ModuleRoute, RootStackParams, RouteName } from './types';
 
@@ -27,6 +27,7 @@ function renderRoute<Name extends RouteName>(route: ModuleRoute<Name>): ReactEle
 export function RootNavigator(): ReactElement {
   const { platform, getQueue } = useRuntime();
   const user = useSessionStore((state) => state.session?.user);
+  const [readLaunchUrl] = useState(() => createLaunchUrlReader(platform.links));
   const queue = getQueue();
   const account = useMemo(() => (user && queue ? { user, queue } : null), [user, queue]);
 
@@ -43,7 +44,7 @@ export function RootNavigator(): ReactElement {
   const routes = listModuleRoutes(account.user);
   return (
     <AccountContext value={account}>
-      <NavigationContainer theme={THEME} linking={buildLinkingOptions(routes, platform.links)}>
+      <NavigationContainer theme={THEME} linking={buildLinkingOptions(routes, readLaunchUrl)}>
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Home" component={HomeScreen} />
           {routes.map(renderRoute)}

@@ -100,7 +100,6 @@ describe('a pending defect', () => {
   async function switchToOtherUser(app) {
     const otherAccount = buildAccount({ name: 'Tomás Reyes' });
     app.server.records.accounts.push(otherAccount);
-    app.platform.links.initialUrl = null;
     await pressButton('Go back');
     await signOut();
     await app.reconnect();
