@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 /** The preview is served from localhost and the API from 127.0.0.1. */
 export function isApiUrl(url) {
   return url.hostname === '127.0.0.1';
@@ -55,4 +57,13 @@ export function pressButton(page, name) {
 /** Locates text on the current screen. Screens lower in the stack stay mounted but hidden. */
 export function getVisibleText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+/** Waits until the app has stored the reference queries whose keys contain `names`. */
+export async function waitForReferenceData(page, names) {
+  const readStoredUrls = () =>
+    page.evaluate(async () =>
+      (await (await caches.open('documents')).keys()).map(({ url }) => url).join(),
+    );
+  for (const name of names) await expect.poll(readStoredUrls).toContain(name);
 }
