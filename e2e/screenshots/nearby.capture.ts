@@ -10,7 +10,9 @@ test('nearby states', async ({ page }) => {
 
 test('nearby panels', async ({ page }) => {
   await openDemo(page, 'engineer', 'nearby');
-  await pressButton(page, /^Pin: 5 compressors/);
+  await page.getByRole('radio', { name: '1 km' }).click();
+  await getVisibleText(page, 'Within 1 km').waitFor();
+  await pressButton(page, /^Pin: 3 compressors/);
   await captureScreen(page, 'nearby-site');
   await pressButton(page, 'Close');
 

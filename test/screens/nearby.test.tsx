@@ -8,7 +8,7 @@ import {
   waitForTextRemoval,
 } from '../support/testApp';
 
-const SEARCH_LABEL = 'Serial number or company';
+const SEARCH_LABEL = 'Serial or company';
 
 /** The fake phone is at latitude 0 and longitude 0 unless `location` says otherwise. */
 async function openNearby(devices, { location, map } = {}) {

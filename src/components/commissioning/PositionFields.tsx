@@ -46,7 +46,7 @@ export function PositionFields(): ReactElement {
         title="Position"
         subtitle={
           accuracyM === null
-            ? 'Puts the compressor on the map'
+            ? 'Puts it on the map'
             : `Accurate to about ${formatNumber(accuracyM)} m`
         }
       />

@@ -45,7 +45,7 @@ export function NearbyControls({ filters, onHeightChange, children }: Props): Re
           onPress={() => navigation.goBack()}
         />
         <Column isFlexible>
-          <SearchField search={filters.search} placeholder="Serial number or company" />
+          <SearchField search={filters.search} placeholder="Serial or company" />
         </Column>
       </Row>
       {filters.usesRadius && (

@@ -30,7 +30,7 @@ export function RegistrationFields({ isScanned }: Props): ReactElement {
   const suggestedModels = knownModel
     ? models
     : models.filter((model) => foldText(model).includes(foldText(values.model)));
-  const isNewModel = !knownModel && touched.model && values.model.trim() !== '';
+  const isNewModel = !knownModel && values.model.trim() !== '';
 
   function handleModelChange(model = ''): void {
     const device = findDeviceOfModel(model);
