@@ -5,17 +5,24 @@ import { foldText } from '../utils/text';
 export type DeviceCode = { qrCode: string } | { serialNo: string };
 
 const MAX_SEARCH_RESULT_COUNT = 100;
+const FIELD_SEPARATOR = '\u001F';
+// The server stores no text with a NUL character.
+const DEVICE_SEPARATOR = '\0';
 
 // Folding 20,000 names costs more than a search, so it is done once per downloaded index.
 const searchTextsByIndex = new WeakMap<DeviceIndex, string[]>();
 
-/** Returns "<serial number>\n<company name>" in folded form for each device of `index`. */
+/** Returns the folded serial number and company name of each device, joined by FIELD_SEPARATOR. */
+function buildSearchTexts({ devices }: DeviceIndex): string[] {
+  const texts = devices.map(
+    (device) => device.serialNo + FIELD_SEPARATOR + (device.companyName ?? ''),
+  );
+  // Folded as one string, because Hermes calls into the platform for each normalization.
+  return foldText(texts.join(DEVICE_SEPARATOR)).split(DEVICE_SEPARATOR);
+}
+
 function getSearchTexts(index: DeviceIndex): string[] {
-  const searchTexts =
-    searchTextsByIndex.get(index) ??
-    index.devices.map(
-      (device) => `${foldText(device.serialNo)}\n${foldText(device.companyName ?? '')}`,
-    );
+  const searchTexts = searchTextsByIndex.get(index) ?? buildSearchTexts(index);
   searchTextsByIndex.set(index, searchTexts);
   return searchTexts;
 }
@@ -23,7 +30,7 @@ function getSearchTexts(index: DeviceIndex): string[] {
 export function findIndexedDevice(index: DeviceIndex, code: DeviceCode): DeviceSummary | undefined {
   if ('qrCode' in code) return index.devices.find((device) => device.qrCode === code.qrCode);
 
-  const prefix = `${foldText(code.serialNo)}\n`;
+  const prefix = foldText(code.serialNo) + FIELD_SEPARATOR;
   return index.devices[getSearchTexts(index).findIndex((text) => text.startsWith(prefix))];
 }
 
