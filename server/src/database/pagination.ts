@@ -17,7 +17,7 @@ export type SortOrder<Row> = {
 
 const cursorSchema = z.array(z.union([z.string(), z.number()]));
 
-function encodeCursor(values: SortValue[]): string {
+export function encodeCursor(values: SortValue[]): string {
   return Buffer.from(JSON.stringify(values)).toString('base64url');
 }
 
