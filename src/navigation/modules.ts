@@ -15,7 +15,7 @@ import { reportRoutes } from '../screens/reports/routes';
 import { scanRoutes } from '../screens/scan/routes';
 import { machineStockRoutes, postTreatmentStockRoutes } from '../screens/stock/routes';
 import { toolboxRoutes } from '../screens/toolbox/routes';
-import type { CurrentUser, HomeSummary, Permission } from '../types/api';
+import type { CurrentUser, HomeSummary, Permission, Role } from '../types/api';
 import type { Presentation } from '../types/presentation';
 import { formatCount } from '../utils/numbers';
 import { filterPermitted } from '../utils/permissions';
@@ -34,6 +34,8 @@ type TileCounts = {
 type ModuleTile = Presentation & {
   routeName: RouteWithoutParams;
   description: string;
+  /** The tile comes first for a user with this role, whose main work it is. */
+  primaryRole?: Role;
   /** Replaces the description while there is something to report. */
   getStatus?: (counts: TileCounts) => string | null;
 };
@@ -64,6 +66,7 @@ const MODULES: AppModule[] = [
       tone: 'violet',
       routeName: 'CustomerList',
       description: 'Contacts, follow-ups',
+      primaryRole: 'sales',
       getStatus: ({ summary }) => describeCount(summary?.dueFollowUpCount, 'to follow up'),
     },
   },
@@ -170,6 +173,7 @@ const MODULES: AppModule[] = [
       tone: 'violet',
       routeName: 'QualityFileList',
       description: 'Factory inspections',
+      primaryRole: 'inspector',
     },
   },
   {
@@ -181,6 +185,7 @@ const MODULES: AppModule[] = [
       tone: 'warning',
       routeName: 'FilingList',
       description: 'Future partners',
+      primaryRole: 'sales',
     },
   },
   {
@@ -192,6 +197,7 @@ const MODULES: AppModule[] = [
       tone: 'orange',
       routeName: 'MachineStock',
       description: 'By model and channel',
+      primaryRole: 'sales',
     },
   },
   {
@@ -203,6 +209,7 @@ const MODULES: AppModule[] = [
       tone: 'teal',
       routeName: 'PostTreatmentStock',
       description: 'Tanks, dryers, filters',
+      primaryRole: 'sales',
     },
   },
   { permission: 'devices.read', routes: scanRoutes },
@@ -217,5 +224,8 @@ export function listModuleRoutes(user: CurrentUser): ModuleRoute[] {
 }
 
 export function listModuleTiles(user: CurrentUser): ModuleTile[] {
-  return filterPermitted(MODULES, user).flatMap(({ tile }) => tile ?? []);
+  const tiles = filterPermitted(MODULES, user).flatMap(({ tile }) => tile ?? []);
+  const isPrimary = (tile: ModuleTile): boolean =>
+    user.roles.some((role) => role === tile.primaryRole);
+  return [...tiles.filter(isPrimary), ...tiles.filter((tile) => !isPrimary(tile))];
 }

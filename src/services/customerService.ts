@@ -1,8 +1,16 @@
 import type { ApiQuery, CustomerOverview, FollowUp, NewFollowUp, Page } from '../types/api';
 import { buildPath, requestJson } from './apiClient';
+import { fetchMergedPage } from './pagination';
+
+// An administrator may read every customer, which is too many to download at each sign-in.
+const MAX_INDEXED_CUSTOMER_COUNT = 1000;
 
 export function fetchCustomers(query: ApiQuery<'listCustomers'>): Promise<Page<CustomerOverview>> {
   return requestJson({ url: '/customers', params: query });
+}
+
+export function fetchCustomerIndex(): Promise<Page<CustomerOverview>> {
+  return fetchMergedPage('/customers', MAX_INDEXED_CUSTOMER_COUNT);
 }
 
 export function fetchCustomer(id: string): Promise<CustomerOverview> {

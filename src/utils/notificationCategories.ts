@@ -1,9 +1,12 @@
-import type { NotificationCategory } from '../types/api';
+import type { NotificationCategory, Permission } from '../types/api';
 import type { Presentation } from '../types/presentation';
 
-export const NOTIFICATION_CATEGORIES: Record<NotificationCategory, Presentation> = {
-  alert: { label: 'Alerts', icon: 'warning', tone: 'error' },
+/** Only a user with `permission` receives the category. */
+type CategoryPresentation = Presentation & { permission?: Permission };
+
+export const NOTIFICATION_CATEGORIES: Record<NotificationCategory, CategoryPresentation> = {
+  alert: { label: 'Alerts', icon: 'warning', tone: 'error', permission: 'alerts.read' },
   campaign: { label: 'Campaigns', icon: 'megaphone', tone: 'violet' },
-  filing: { label: 'Filings', icon: 'business', tone: 'warning' },
+  filing: { label: 'Filings', icon: 'business', tone: 'warning', permission: 'filings.manage' },
   system: { label: 'System', icon: 'information-circle', tone: 'info' },
 };

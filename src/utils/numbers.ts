@@ -60,6 +60,14 @@ export function formatNumber(value: number, decimalCount = 0): string {
   return format.format(value).replace(/^-(?=[0.]+$)/, '');
 }
 
+/** "999", "9.8k", "98k" or "1.2M". Rounds down, so that 99,999 of 100,000 does not read as all. */
+export function formatCompactCount(count: number): string {
+  if (count < 1000) return String(count);
+
+  const [value, suffix] = count < 1_000_000 ? [count / 1000, 'k'] : [count / 1_000_000, 'M'];
+  return `${value < 10 ? Math.floor(value * 10) / 10 : Math.floor(value)}${suffix}`;
+}
+
 /** "1 compressor", "120 compressors" */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDateFromToday } from '../../dev/demo/sequences';
 import { buildDevice } from '../support/records';
-import { buildCustomer, buildFollowUp } from '../support/salesRecords';
+import { buildCustomer, buildFollowUp, buildOrder } from '../support/salesRecords';
 import {
   enterText,
   launchApp,
@@ -47,6 +47,32 @@ describe('the customer list', () => {
     expect(screen.queryByText('Acme Metal')).toBeNull();
   });
 
+  it.each(['harbor', '0512-5550 2000'])('finds a customer by "%s" offline', async (searchText) => {
+    const match = buildCustomer({ companyName: 'Harbor Foods', contactPhone: '+86 512 5550 2000' });
+    const app = await openList([buildCustomer(), match]);
+    await app.waitForReferenceData('customerIndex');
+    app.server.isOffline = true;
+
+    await enterText('Company or phone', searchText);
+
+    await waitForTextRemoval('Acme Metal');
+    expect(await screen.findByText('Harbor Foods')).toBeOnTheScreen();
+  });
+
+  it('drops a customer from Follow-up due while the follow-up is unsent', async () => {
+    const app = await openList([buildCustomer({ nextActionDate: getDateFromToday(0) })]);
+    await app.waitForReferenceData('customerIndex');
+    app.server.isOffline = true;
+    await selectOption('Follow-up due');
+    await pressButton(/^Acme Metal/);
+
+    await addFollowUp('Visited the site');
+    await screen.findByText('Pending');
+    await pressButton('Go back');
+
+    expect(await screen.findByText('No follow-ups due')).toBeOnTheScreen();
+  });
+
   it('restores the star and offers Retry when saving a favourite fails', async () => {
     const app = await openList([buildCustomer()]);
     app.server.refuse('addFavourite', 500);
@@ -77,6 +103,19 @@ describe('customer detail', () => {
     await openCustomer(customer, { devices: [device] });
 
     expect(await screen.findByText('Due in 10 days')).toBeOnTheScreen();
+  });
+
+  it("opens the customer's service orders", async () => {
+    const orders = [
+      buildOrder({ orderNo: 'SO-1' }),
+      buildOrder({ orderNo: 'SO-2', companyName: 'Harbor Foods' }),
+    ];
+    await openCustomer(buildCustomer(), { orders });
+
+    await pressButton('Service orders');
+
+    expect(await screen.findByText('SO-1')).toBeOnTheScreen();
+    expect(screen.queryByText('SO-2')).toBeNull();
   });
 
   it('reaches a follow-up on the second page of the log', async () => {

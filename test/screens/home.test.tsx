@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { getDateFromToday } from '../../dev/demo/sequences';
 import { buildDevice } from '../support/records';
+import { buildCustomer, buildFollowUp } from '../support/salesRecords';
 import { waitForStoredText } from '../support/storage';
-import { launchApp, pressButton, waitForTextRemoval } from '../support/testApp';
+import { enterText, launchApp, pressButton, waitForTextRemoval } from '../support/testApp';
 
 const COMMON_TILES = ['Devices', 'Certification', 'Toolbox'];
 const FIELD_TILES = ['Alerts', 'Reports', 'Nearby', 'Service orders', 'Post-treatment stock'];
@@ -20,6 +21,43 @@ it.each([
   await launchApp({ roles });
 
   expect(ALL_TILES.filter((label) => screen.queryByText(label))).toEqual(expectedTiles);
+});
+
+it.each([
+  ['engineer', 'Devices'],
+  ['sales', 'My customers'],
+  ['inspector', 'Quality files'],
+])('leads the tiles of the role %s with %s', async (role, expectedLabel) => {
+  await launchApp({ roles: [role] });
+
+  const tileLabels = screen.getAllByText(new RegExp(`^(${ALL_TILES.join('|')})$`));
+
+  expect(tileLabels[0]).toHaveTextContent(expectedLabel);
+});
+
+it('tells a user without a role what to do', async () => {
+  await launchApp({ roles: [] });
+
+  expect(screen.getByText('You have no role yet')).toBeOnTheScreen();
+});
+
+it('removes a due follow-up that was handled offline', async () => {
+  const customer = buildCustomer({ nextActionDate: getDateFromToday(0) });
+  const followUps = [buildFollowUp(customer, { nextDate: customer.nextActionDate })];
+  const app = await launchApp({ roles: ['sales'], records: { customers: [customer], followUps } });
+  await screen.findByText('1 follow-up due');
+  await app.waitForReferenceData('customerIndex');
+  app.server.isOffline = true;
+
+  await pressButton(/^Acme Metal/);
+  await pressButton('Add follow-up');
+  await enterText('Note', 'Visited the site');
+  await pressButton('Save follow-up');
+  await screen.findByText('Pending');
+  await pressButton('Go back');
+
+  expect(await screen.findByText('Contacts, follow-ups')).toBeOnTheScreen();
+  expect(screen.queryByText('Acme Metal')).toBeNull();
 });
 
 it('hides a module after the server answers 403 for it', async () => {

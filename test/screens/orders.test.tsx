@@ -3,6 +3,8 @@ import { buildDevice } from '../support/records';
 import { buildOrder } from '../support/salesRecords';
 import { createTestApp, enterText, launchApp, pressButton, selectOption } from '../support/testApp';
 
+const SEARCH_LABEL = 'Company, phone, serial, order';
+
 function openDetail(order = buildOrder(), roles = ['engineer']) {
   return launchApp({ path: `orders/${order.id}`, roles, records: { orders: [order] } });
 }
@@ -37,6 +39,32 @@ describe('the order list', () => {
     await selectOption('Mine');
 
     expect(await listOrderNumbers()).toEqual(['SO-2']);
+  });
+
+  it('filters the cached orders offline', async () => {
+    const orders = [
+      buildOrder({ orderNo: 'SO-1' }),
+      buildOrder({ orderNo: 'SO-2', serialNo: 'AC-2025-007' }),
+    ];
+    const app = await launchApp({ path: 'orders', records: { orders } });
+    await screen.findByText('SO-1');
+    app.server.isOffline = true;
+
+    await enterText(SEARCH_LABEL, 'ac-2025');
+
+    await screen.findByText(/^Stale/);
+    expect(await listOrderNumbers()).toEqual(['SO-2']);
+  });
+
+  it('does not report "No results" offline if only some orders are cached', async () => {
+    const orders = Array.from({ length: 200 }, () => buildOrder());
+    const app = await launchApp({ path: 'orders', records: { orders } });
+    await screen.findAllByText('Oil leak');
+    app.server.isOffline = true;
+
+    await enterText(SEARCH_LABEL, 'harbor');
+
+    expect(await screen.findByText("Couldn't load this")).toBeOnTheScreen();
   });
 
   it("shows one device's orders", async () => {

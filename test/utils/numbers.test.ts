@@ -1,4 +1,4 @@
-import { formatNumber, parseNumberInput } from '../../src/utils/numbers';
+import { formatCompactCount, formatNumber, parseNumberInput } from '../../src/utils/numbers';
 
 it.each([
   ['0,8', 0.8],
@@ -33,4 +33,14 @@ it('treats empty input as missing', () => {
 
 it('formats a value that rounds to zero without a sign', () => {
   expect(formatNumber(-0.02, 1)).toBe('0.0');
+});
+
+it.each([
+  [999, '999'],
+  [1000, '1k'],
+  [9876, '9.8k'],
+  [99_999, '99k'],
+  [1_250_000, '1.2M'],
+])('abbreviates the count %d as %s', (count, expectedText) => {
+  expect(formatCompactCount(count)).toBe(expectedText);
 });

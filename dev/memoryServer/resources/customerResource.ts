@@ -1,15 +1,10 @@
-import type { CustomerFilter, CustomerOverview, FollowUp } from '../../../src/types/api';
-import { getToday } from '../../../src/utils/dates';
+import type { CustomerOverview, FollowUp } from '../../../src/types/api';
+import { CUSTOMER_FILTERS } from '../../../src/utils/customers';
 import { insertOnce } from '../insertOnce';
 import { buildPage, getById, matchesSearch } from '../responses';
 import type { MemoryResource } from '../types';
 
 export type CustomerRecords = { customers: CustomerOverview[]; followUps: FollowUp[] };
-
-const CUSTOMER_FILTERS: Record<CustomerFilter, (customer: CustomerOverview) => boolean> = {
-  favourites: ({ isFavourite }) => isFavourite,
-  follow_up_due: ({ nextActionDate }) => nextActionDate !== null && nextActionDate <= getToday(),
-};
 
 export const customerResource: MemoryResource<CustomerRecords> = {
   createRecords: () => ({ customers: [], followUps: [] }),

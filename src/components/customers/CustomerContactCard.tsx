@@ -5,12 +5,13 @@ import { formatDate } from '../../utils/dates';
 import { describeDueDate } from '../../utils/deviceStatus';
 import { joinDetails } from '../../utils/text';
 import { InfoRow } from '../display/InfoRow';
+import { LinkRow } from '../display/LinkRow';
 import { RowGroup } from '../display/RowGroup';
 import { PhoneRow } from './PhoneRow';
 
-type Props = { customer: CustomerOverview };
+type Props = { customer: CustomerOverview; onOpenOrders: () => void };
 
-export function CustomerContactCard({ customer }: Props): ReactElement {
+export function CustomerContactCard({ customer, onOpenOrders }: Props): ReactElement {
   const today = useToday();
   const { nextActionDate } = customer;
   const isOverdue = nextActionDate !== null && nextActionDate < today;
@@ -28,6 +29,7 @@ export function CustomerContactCard({ customer }: Props): ReactElement {
             : joinDetails(formatDate(nextActionDate), describeDueDate(nextActionDate, today))
         }
       />
+      <LinkRow icon="construct" tone="info" label="Service orders" onPress={onOpenOrders} />
     </RowGroup>
   );
 }

@@ -5,6 +5,7 @@ import { useSaveFollowUp } from '../../hooks/customers/useFollowUps';
 import { type FollowUpValues, useFollowUpDraftStore } from '../../stores/followUpDraftStore';
 import type { NewFollowUp } from '../../types/api';
 import { getToday } from '../../utils/dates';
+import { buildTextSchema } from '../../utils/textSchema';
 import { DiscardGuard } from '../forms/DiscardGuard';
 import { Form } from '../forms/Form';
 import { FormBody } from '../forms/FormBody';
@@ -16,10 +17,7 @@ import { FollowUpFields } from './FollowUpFields';
 const MAX_NOTE_LENGTH = 2000;
 
 const schema = Yup.object({
-  note: Yup.string()
-    .trim()
-    .required('Write what happened')
-    .max(MAX_NOTE_LENGTH, 'Keep the note to 2,000 characters'),
+  note: buildTextSchema(MAX_NOTE_LENGTH).required('Write what happened'),
   date: Yup.string()
     .required()
     .test('is-not-future', 'Choose today or an earlier day', (date) => date <= getToday()),

@@ -6,8 +6,8 @@ import { useCreateFiling } from '../../hooks/filings/useFilings';
 import { hasProblemCode } from '../../services/apiError';
 import { FILING_DRAFT_ID, useFilingDraftStore } from '../../stores/filingDraftStore';
 import type { Filing, NewFiling } from '../../types/api';
-import { formatNumber } from '../../utils/numbers';
 import { isPhoneNumber } from '../../utils/phone';
+import { buildTextSchema } from '../../utils/textSchema';
 import { DiscardGuard } from '../forms/DiscardGuard';
 import { Form } from '../forms/Form';
 import { FormBody } from '../forms/FormBody';
@@ -15,12 +15,6 @@ import { SubmitButton } from '../forms/SubmitButton';
 import { BottomBar } from '../layout/BottomBar';
 import { CardListSkeleton } from '../states/Skeleton';
 import { FilingFields } from './FilingFields';
-
-function buildTextSchema(maxLength: number): Yup.StringSchema {
-  return Yup.string()
-    .trim()
-    .max(maxLength, `Use at most ${formatNumber(maxLength)} characters`);
-}
 
 const schema = Yup.object({
   company: buildTextSchema(200).required("Enter the company's name"),

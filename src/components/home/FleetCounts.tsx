@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { usePermission } from '../../context/AccountContext';
 import { colors, radii, spacing } from '../../theme';
 import type { HomeSummary } from '../../types/api';
-import { formatNumber } from '../../utils/numbers';
+import { formatCompactCount } from '../../utils/numbers';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 import { Row } from '../layout/Flex';
@@ -16,9 +16,11 @@ function CountButton({ label, count, totalCount, onPress }: CountButtonProps): R
   return (
     <Touchable onPress={onPress} style={styles.button}>
       <AppText variant="reading" color={colors.textInverse}>
-        {count === undefined ? '–' : formatNumber(count)}
+        {count === undefined ? '–' : formatCompactCount(count)}
         {totalCount !== undefined && (
-          <AppText color={colors.textInverse}>{` /\u00A0${formatNumber(totalCount)}`}</AppText>
+          <AppText
+            color={colors.textInverse}
+          >{` /\u00A0${formatCompactCount(totalCount)}`}</AppText>
         )}
       </AppText>
       <AppText variant="caption" color={colors.textInverse}>

@@ -5,15 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentUser, usePermission } from '../../context/AccountContext';
 import { useNow } from '../../hooks/useNow';
-import { brandGradient, colors, radii, sizes, spacing } from '../../theme';
+import { brandGradient, colors, radii, spacing } from '../../theme';
 import type { HomeSummary } from '../../types/api';
 import { IconButton } from '../controls/IconButton';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 import { Avatar } from '../display/Avatar';
-import { Icon } from '../display/Icon';
 import { Row } from '../layout/Flex';
 import { FleetCounts } from './FleetCounts';
+import { ScanButton } from './ScanButton';
 
 type Props = { summary: HomeSummary | undefined };
 
@@ -52,14 +52,7 @@ export function HomeHeader({ summary }: Props): ReactElement {
             </AppText>
           </View>
         </Touchable>
-        {canReadDevices && (
-          <Touchable onPress={() => navigation.navigate('Scan')} style={styles.scanButton}>
-            <Icon name="scan" size="small" color={colors.primaryDark} />
-            <AppText variant="label" color={colors.primaryDark}>
-              Scan
-            </AppText>
-          </Touchable>
-        )}
+        {canReadDevices && <ScanButton />}
         <IconButton
           icon="notifications"
           accessibilityLabel={
@@ -85,13 +78,4 @@ const styles = StyleSheet.create({
   },
   profileButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   greeting: { flex: 1 },
-  scanButton: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.round,
-    backgroundColor: colors.surface,
-  },
 });

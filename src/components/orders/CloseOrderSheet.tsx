@@ -5,6 +5,7 @@ import { useCloseOrder } from '../../hooks/orders/useOrders';
 import { hasProblemCode } from '../../services/apiError';
 import { useOrderClosureDraftStore } from '../../stores/orderClosureDraftStore';
 import type { OrderClosure, ServiceOrder } from '../../types/api';
+import { buildTextSchema } from '../../utils/textSchema';
 import { Form } from '../forms/Form';
 import { FormTextField } from '../forms/FormTextField';
 import { SubmitButton } from '../forms/SubmitButton';
@@ -14,10 +15,7 @@ import { showToast } from '../states/toast';
 const MAX_NOTE_LENGTH = 2000;
 
 const schema = Yup.object({
-  note: Yup.string()
-    .trim()
-    .required('Write what was done')
-    .max(MAX_NOTE_LENGTH, 'Keep the note to 2,000 characters'),
+  note: buildTextSchema(MAX_NOTE_LENGTH).required('Write what was done'),
 });
 
 type Props = { order: ServiceOrder; onConflict: () => unknown; onClose: () => void };

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { colors } from '../../theme';
 import type { ServiceOrder } from '../../types/api';
 import { formatDate } from '../../utils/dates';
+import { ORDER_STATUSES } from '../../utils/orders';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../display/AppText';
 import { Card } from '../display/Card';
@@ -10,7 +11,6 @@ import { Divider } from '../display/Divider';
 import { Icon } from '../display/Icon';
 import { StatusChip } from '../display/StatusChip';
 import { Row } from '../layout/Flex';
-import { ORDER_STATUSES } from './orderStatuses';
 
 type Props = { order: ServiceOrder; onPress: () => void };
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { OrderStatus, ServiceOrder } from '../../types/api';
 import { formatDateTime } from '../../utils/dates';
+import { ORDER_STATUSES } from '../../utils/orders';
 import { joinDetails } from '../../utils/text';
 import { Timeline, type TimelineStep } from '../display/Timeline';
-import { ORDER_STATUSES } from './orderStatuses';
 
 function buildStep(
   status: OrderStatus,

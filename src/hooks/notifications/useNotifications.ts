@@ -5,16 +5,22 @@ import {
   markAllNotificationsRead,
 } from '../../services/notificationService';
 import type { ApiQuery, Notification, NotificationCategory, UnreadCounts } from '../../types/api';
+import { useCachedList, useOfflineMatches } from '../useOfflineMatches';
 import { type PagedResource, type Resource, usePagedResource, useResource } from '../useResource';
 import { useServerMutation } from '../useServerMutation';
 
+const LIST_QUERY_KEY = ['notifications', 'list'];
 const REFRESH_INTERVAL_MS = 30_000;
 
 export function useNotifications(category?: NotificationCategory): PagedResource<Notification> {
-  return usePagedResource({
-    queryKey: ['notifications', 'list', { category }],
+  const list = usePagedResource({
+    queryKey: [...LIST_QUERY_KEY, { category }],
     fetchPage: (cursor) => fetchNotifications({ category, cursor }),
     refetchInterval: REFRESH_INTERVAL_MS,
+  });
+  return useOfflineMatches(list, {
+    cachedList: useCachedList<Notification>([...LIST_QUERY_KEY, {}]),
+    isMatch: (notification) => notification.category === category,
   });
 }
 

@@ -1,4 +1,5 @@
 import type { UseMutationResult } from '@tanstack/react-query';
+import { useCurrentUser } from '../../context/AccountContext';
 import {
   closeOrder,
   fetchOrder,
@@ -7,17 +8,26 @@ import {
   startOrder,
 } from '../../services/orderService';
 import type { ApiQuery, NewServiceOrder, OrderClosure, ServiceOrder } from '../../types/api';
+import { matchesOrderQuery } from '../../utils/orders';
 import { useListedRecord } from '../useListedRecord';
+import { useCachedList, useOfflineMatches } from '../useOfflineMatches';
 import { type PagedResource, type Resource, usePagedResource, useResource } from '../useResource';
 import { useServerMutation } from '../useServerMutation';
 
 const LIST_QUERY_KEY = ['orders', 'list'];
 
-export function useOrders({ q, ...filters }: ApiQuery<'listOrders'>): PagedResource<ServiceOrder> {
-  return usePagedResource({
+export function useOrders(query: ApiQuery<'listOrders'>): PagedResource<ServiceOrder> {
+  const { q, ...filters } = query;
+  const user = useCurrentUser();
+  const list = usePagedResource({
     queryKey: [...LIST_QUERY_KEY, filters],
     searchText: q,
-    fetchPage: (cursor) => fetchOrders({ ...filters, q, cursor }),
+    fetchPage: (cursor) => fetchOrders({ ...query, cursor }),
+  });
+  return useOfflineMatches(list, {
+    cachedList: useCachedList<ServiceOrder>([...LIST_QUERY_KEY, { deviceId: query.deviceId }]),
+    searchText: q,
+    isMatch: (order) => matchesOrderQuery(order, query, user),
   });
 }
 

@@ -5,13 +5,13 @@ import {
   manualsQuery,
 } from '../../sync/reference/toolboxReference';
 
-type CatalogueCounts = Record<'faultCodes' | 'commonFaults' | 'manuals', number | undefined>;
+type CatalogueCounts = { faultCodeCount?: number; commonFaultCount?: number; manualCount?: number };
 
 /** A count is undefined until its catalogue is on this phone. */
 export function useCatalogueCounts(): CatalogueCounts {
   return {
-    faultCodes: useQuery(faultCodesQuery).data?.length,
-    commonFaults: useQuery(commonFaultsQuery).data?.length,
-    manuals: useQuery(manualsQuery).data?.length,
+    faultCodeCount: useQuery(faultCodesQuery).data?.length,
+    commonFaultCount: useQuery(commonFaultsQuery).data?.length,
+    manualCount: useQuery(manualsQuery).data?.length,
   };
 }

@@ -43,7 +43,12 @@ export function CustomerDetailScreen({
         {(overview) => (
           <>
             <ScrollBody onRefresh={handleRefresh}>
-              <CustomerContactCard customer={overview} />
+              <CustomerContactCard
+                customer={overview}
+                onOpenOrders={() =>
+                  navigation.navigate('OrderList', { searchText: overview.companyName })
+                }
+              />
               <ExpandableSection
                 title="Follow-ups"
                 resource={followUps}

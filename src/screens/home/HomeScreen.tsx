@@ -1,10 +1,11 @@
 import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DueFollowUpsCard } from '../../components/customers/DueFollowUpsCard';
 import { Banner } from '../../components/display/Banner';
 import { TileGrid } from '../../components/display/TileGrid';
+import { DueFollowUpsCard } from '../../components/home/DueFollowUpsCard';
 import { HomeHeader } from '../../components/home/HomeHeader';
+import { RecentQualityFiles } from '../../components/home/RecentQualityFiles';
 import { ServiceDueCard } from '../../components/home/ServiceDueCard';
 import { Row } from '../../components/layout/Flex';
 import { Screen } from '../../components/layout/Screen';
@@ -47,11 +48,21 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
             <Banner
               icon="refresh"
               tone="error"
-              title="Couldn't load the counts. Retry"
+              title="Couldn't load the counts"
+              message="Tap to try again."
               onPress={() => void refetch()}
             />
           )}
+          {user.roles.length === 0 && (
+            <Banner
+              icon="id-card"
+              tone="info"
+              title="You have no role yet"
+              message="Your modules appear here once your administrator gives you one."
+            />
+          )}
           <ContinueReportCard />
+          {user.roles.includes('inspector') && <RecentQualityFiles />}
           {summary && (
             <>
               <DueFollowUpsCard

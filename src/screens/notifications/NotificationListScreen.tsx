@@ -7,31 +7,37 @@ import { NotificationCard } from '../../components/notifications/NotificationCar
 import { PushStatusBanner } from '../../components/notifications/PushStatusBanner';
 import { ResourceList } from '../../components/states/ResourceList';
 import { showRetryToast } from '../../components/states/toast';
+import { useCurrentUser } from '../../context/AccountContext';
 import {
   useMarkAllRead,
   useNotifications,
   useUnreadCounts,
 } from '../../hooks/notifications/useNotifications';
 import { useOpenNotification } from '../../hooks/notifications/useOpenNotification';
-import type { NotificationCategory, UnreadCounts } from '../../types/api';
+import type { CurrentUser, NotificationCategory, UnreadCounts } from '../../types/api';
 import { NOTIFICATION_CATEGORIES } from '../../utils/notificationCategories';
 import { appendCount, formatNumber } from '../../utils/numbers';
 import { listOptions, type Option } from '../../utils/options';
+import { filterPermitted } from '../../utils/permissions';
 
 const EMPTY_MESSAGES: Record<NotificationCategory | 'all', string> = {
-  all: 'Alerts, campaigns and decisions on your filings appear here.',
+  all: 'Notices about your work and from your company appear here.',
   alert: "You're told here when one of your compressors raises an alert.",
   campaign: 'Offers and campaigns from your company appear here.',
   filing: "You're told here when a company that you filed is approved or rejected.",
   system: 'Notices from your administrator appear here.',
 };
 
-function listCategoryOptions(counts?: UnreadCounts): Option<NotificationCategory | undefined>[] {
+function listCategoryOptions(
+  user: CurrentUser,
+  counts?: UnreadCounts,
+): Option<NotificationCategory | undefined>[] {
   const options = listOptions(NOTIFICATION_CATEGORIES).map(({ value, label }) => ({
     value,
     label: appendCount(label, counts?.[value] || undefined),
+    permission: NOTIFICATION_CATEGORIES[value].permission,
   }));
-  return [{ value: undefined, label: 'All' }, ...options];
+  return [{ value: undefined, label: 'All' }, ...filterPermitted(options, user)];
 }
 
 function countUnread(counts: UnreadCounts, category?: NotificationCategory): number {
@@ -45,12 +51,17 @@ function describeUnread(counts?: UnreadCounts): string {
 }
 
 export function NotificationListScreen(): ReactElement {
+  const user = useCurrentUser();
   const [category, setCategory] = useState<NotificationCategory>();
   const notifications = useNotifications(category);
-  const counts = useUnreadCounts().data;
+  const { data: counts, refetch: refetchCounts } = useUnreadCounts();
   const markAllRead = useMarkAllRead();
   const openNotification = useOpenNotification();
   const hasUnread = counts !== undefined && countUnread(counts, category) > 0;
+
+  function handleRefresh(): Promise<unknown> {
+    return Promise.all([notifications.refetch(), refetchCounts()]);
+  }
 
   function handleMarkAllRead(): void {
     markAllRead.mutate(
@@ -80,13 +91,13 @@ export function NotificationListScreen(): ReactElement {
         <PushStatusBanner />
         <FilterChips
           accessibilityLabel="Category"
-          options={listCategoryOptions(counts)}
+          options={listCategoryOptions(user, counts)}
           value={category}
           onChange={setCategory}
         />
       </LargeTitleHeader>
       <ResourceList
-        resource={notifications}
+        resource={{ ...notifications, refetch: handleRefresh }}
         filterKey={category}
         getKey={(notification) => notification.id}
         renderItem={(notification) => (

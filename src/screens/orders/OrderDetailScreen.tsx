@@ -4,13 +4,13 @@ import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { OrderActions } from '../../components/orders/OrderActions';
-import { ORDER_STATUSES } from '../../components/orders/orderStatuses';
 import { OrderSummary } from '../../components/orders/OrderSummary';
 import { OrderTimeline } from '../../components/orders/OrderTimeline';
 import { ResourceContent } from '../../components/states/ResourceContent';
 import { usePermission } from '../../context/AccountContext';
 import { useOrder } from '../../hooks/orders/useOrders';
 import type { ScreenProps } from '../../navigation/types';
+import { ORDER_STATUSES } from '../../utils/orders';
 
 export function OrderDetailScreen({ navigation, route }: ScreenProps<'OrderDetail'>): ReactElement {
   const resource = useOrder(route.params.orderId);

@@ -18,14 +18,12 @@ import { useDeviceSummary } from '../../hooks/devices/useDeviceIndex';
 import { useOpenOrder } from '../../hooks/orders/useOrders';
 import type { ScreenProps } from '../../navigation/types';
 import { hasProblemCode } from '../../services/apiError';
+import { buildTextSchema } from '../../utils/textSchema';
 
 const MAX_FAULT_LENGTH = 2000;
 
 const schema = Yup.object({
-  fault: Yup.string()
-    .trim()
-    .required('Describe the fault')
-    .max(MAX_FAULT_LENGTH, 'Keep the description to 2,000 characters'),
+  fault: buildTextSchema(MAX_FAULT_LENGTH).required('Describe the fault'),
 });
 
 type Values = Yup.InferType<typeof schema>;

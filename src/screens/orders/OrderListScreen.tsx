@@ -8,7 +8,6 @@ import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { LargeTitleHeader } from '../../components/layout/LargeTitleHeader';
 import { Screen } from '../../components/layout/Screen';
 import { OrderCard } from '../../components/orders/OrderCard';
-import { ORDER_STATUSES } from '../../components/orders/orderStatuses';
 import { ResourceList } from '../../components/states/ResourceList';
 import { usePermission } from '../../context/AccountContext';
 import { useDeviceSummary } from '../../hooks/devices/useDeviceIndex';
@@ -18,6 +17,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { orderSizes } from '../../theme/orders';
 import type { OrderStatus } from '../../types/api';
 import { listOptions, type Option } from '../../utils/options';
+import { ORDER_STATUSES } from '../../utils/orders';
 import { joinDetails } from '../../utils/text';
 
 type OwnerFilter = 'all' | 'mine';
@@ -31,7 +31,7 @@ const STATUS_OPTIONS = [{ value: undefined, label: 'Any' }, ...listOptions(ORDER
 export function OrderListScreen({ navigation, route }: ScreenProps<'OrderList'>): ReactElement {
   const deviceId = route.params?.deviceId;
   const canWrite = usePermission('orders.write');
-  const search = useSearch();
+  const search = useSearch(route.params?.searchText);
   const [status, setStatus] = useState<OrderStatus>();
   const [owner, setOwner] = useState<OwnerFilter>('all');
   const device = useDeviceSummary(deviceId).data;

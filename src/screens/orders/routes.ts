@@ -5,7 +5,7 @@ import { OrderFormScreen } from './OrderFormScreen';
 import { OrderListScreen } from './OrderListScreen';
 
 export type OrderParams = {
-  OrderList: { deviceId?: string } | undefined;
+  OrderList: { deviceId?: string; searchText?: string } | undefined;
   OrderDetail: { orderId: string };
   OrderDevicePicker: undefined;
   OrderForm: { deviceId: string; fault?: string };

@@ -8,7 +8,6 @@ import { CatalogueCard } from '../../components/toolbox/CatalogueCard';
 import { useCommonFaults } from '../../hooks/toolbox/useFaults';
 import { useSearch } from '../../hooks/useSearch';
 import type { ScreenProps } from '../../navigation/types';
-import { formatCount } from '../../utils/numbers';
 import { joinDetails } from '../../utils/text';
 
 export function CommonFaultListScreen({
@@ -19,21 +18,22 @@ export function CommonFaultListScreen({
 
   return (
     <Screen>
-      <LargeTitleHeader title="Common faults" staleSince={faults.staleSince}>
+      <LargeTitleHeader
+        title="Common faults"
+        subtitle="Likely causes and what to check"
+        staleSince={faults.staleSince}
+      >
         <SearchField search={search} placeholder="Symptom or part" />
       </LargeTitleHeader>
       <ResourceList
         resource={faults}
         search={search}
         getKey={(fault) => fault.id}
-        renderItem={({ id, symptom, causes, checks }) => (
+        renderItem={({ id, symptom, causes }) => (
           <CatalogueCard
             badge={<IconBadge icon="build" tone="orange" />}
             title={symptom}
-            summary={joinDetails(
-              formatCount(causes.length, 'cause'),
-              formatCount(checks.length, 'check'),
-            )}
+            summary={joinDetails(...causes)}
             onPress={() => navigation.navigate('CommonFaultDetail', { faultId: id })}
           />
         )}

@@ -15,7 +15,11 @@ export function FaultCodeListScreen({ navigation }: ScreenProps<'FaultCodeList'>
 
   return (
     <Screen>
-      <LargeTitleHeader title="Fault codes" staleSince={faultCodes.staleSince}>
+      <LargeTitleHeader
+        title="Fault codes"
+        subtitle="What the controller's display means"
+        staleSince={faultCodes.staleSince}
+      >
         <SearchField search={search} placeholder="Code or fault name" />
       </LargeTitleHeader>
       <ResourceList

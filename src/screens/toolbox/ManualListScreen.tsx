@@ -39,7 +39,11 @@ export function ManualListScreen({ navigation, route }: ScreenProps<'ManualList'
 
   return (
     <Screen>
-      <LargeTitleHeader title="Manuals" staleSince={manuals.staleSince}>
+      <LargeTitleHeader
+        title="Manuals"
+        subtitle="Open one to keep it on this phone"
+        staleSince={manuals.staleSince}
+      >
         <SearchField search={search} placeholder="Model or title" />
         <FilterChips<Filter>
           accessibilityLabel="Filter manuals"

@@ -9,27 +9,27 @@ import type { ScreenProps } from '../../navigation/types';
 import { formatCount } from '../../utils/numbers';
 
 export function ToolboxScreen({ navigation }: ScreenProps<'Toolbox'>): ReactElement {
-  const { faultCodes, commonFaults, manuals } = useCatalogueCounts();
-  const isReadyOffline = faultCodes !== undefined && commonFaults !== undefined;
+  const { faultCodeCount, commonFaultCount, manualCount } = useCatalogueCounts();
+  const isReadyOffline = faultCodeCount !== undefined && commonFaultCount !== undefined;
 
   const tiles: Tile[] = [
     {
       label: 'Fault codes',
-      caption: faultCodes ? formatCount(faultCodes, 'code') : 'Causes and remedies',
+      caption: faultCodeCount ? formatCount(faultCodeCount, 'code') : 'Causes and remedies',
       icon: 'alert-circle',
       tone: 'error',
       onPress: () => navigation.navigate('FaultCodeList'),
     },
     {
       label: 'Common faults',
-      caption: commonFaults ? formatCount(commonFaults, 'symptom') : 'What to check',
+      caption: commonFaultCount ? formatCount(commonFaultCount, 'symptom') : 'What to check',
       icon: 'build',
       tone: 'orange',
       onPress: () => navigation.navigate('CommonFaultList'),
     },
     {
       label: 'Manuals',
-      caption: manuals ? formatCount(manuals, 'document') : 'By model',
+      caption: manualCount ? formatCount(manualCount, 'document') : 'By model',
       icon: 'book',
       tone: 'violet',
       onPress: () => navigation.navigate('ManualList'),
@@ -52,7 +52,7 @@ export function ToolboxScreen({ navigation }: ScreenProps<'Toolbox'>): ReactElem
 
   return (
     <Screen>
-      <LargeTitleHeader title="Toolbox" />
+      <LargeTitleHeader title="Toolbox" subtitle="Reference and tools for the site" />
       <ScrollBody>
         <TileGrid tiles={tiles} />
         {isReadyOffline && (

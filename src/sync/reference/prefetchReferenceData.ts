@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { CurrentUser } from '../../types/api';
+import { prefetchCustomerReference } from './customerReference';
 import { prefetchDeviceReference } from './deviceReference';
 import { prefetchQualityReference } from './qualityReference';
 import { prefetchReportReference } from './reportReference';
@@ -10,5 +11,6 @@ export function prefetchReferenceData(queryClient: QueryClient, user: CurrentUse
   if (user.permissions.includes('devices.read')) void prefetchDeviceReference(queryClient);
   if (user.permissions.includes('reports.write')) void prefetchReportReference(queryClient);
   if (user.permissions.includes('quality.read')) void prefetchQualityReference(queryClient);
+  if (user.permissions.includes('customers.manage')) void prefetchCustomerReference(queryClient);
   void prefetchToolboxReference(queryClient);
 }

@@ -59,7 +59,7 @@ function DueFollowUpRow({ followUp }: { followUp: DueFollowUp }): ReactElement {
 /** The customers to contact today. Renders nothing if there are none. */
 export function DueFollowUpsCard({ followUps, totalCount }: Props): ReactElement | null {
   const navigation = useNavigation();
-  if (followUps.length === 0) return null;
+  if (totalCount === 0) return null;
 
   return (
     <RowGroup>
