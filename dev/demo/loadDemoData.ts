@@ -1,3 +1,4 @@
+import { loadAcknowledgements } from './loadAcknowledgements';
 import { loadDefects } from './loadDefects';
 import { loadFleet } from './loadFleet';
 import { loadNotifications } from './loadNotifications';
@@ -12,6 +13,7 @@ import { loadToolbox } from './loadToolbox';
 const LOADERS = [
   loadToolbox,
   loadTelemetry,
+  loadAcknowledgements,
   loadReports,
   loadDefects,
   loadQuality,
