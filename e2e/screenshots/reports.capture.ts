@@ -1,14 +1,16 @@
 import { test } from '@playwright/test';
+import { getDemoQrCode } from '../../dev/demo/demoDevices';
 import { waitForPdfPage } from '../support/documentSteps';
-import { getVisibleText, goOffline, goOnline, pressButton } from '../support/phone';
+import { getVisibleText, goOffline, goOnline, pressButton, scanCode } from '../support/phone';
 import { drawSignature, fillReport } from '../support/reportSteps';
 import { captureDataStates, captureScreen, openDemo, restartWithResponses } from './capture';
 
+const SERIAL_NO = 'AC-2024-001';
 const SUBMIT_URL = '**/reports/*/submit';
 
 function openForm(page) {
   return openDemo(page, 'engineer', async ({ call }) => {
-    const device = await call('GET', '/devices/lookup?serialNo=AC-2024-001');
+    const device = await call('GET', `/devices/lookup?serialNo=${SERIAL_NO}`);
     return `devices/${device.id}/report`;
   });
 }
@@ -101,4 +103,23 @@ test('report signature and queue', async ({ page }) => {
   await captureAfterText(page, 'Failed', 'report-queue-rejected');
   await page.goto('/reports');
   await captureAfterText(page, 'Normal', 'report-list-rejected');
+});
+
+test('device with an unsent report', async ({ page }) => {
+  await fillReport(page, await openForm(page));
+  await goOffline(page);
+  await pressButton(page, 'Submit report');
+  await pressButton(page, 'Done');
+
+  await pressButton(page, /^Certification/);
+  await scanCode(page, getDemoQrCode(SERIAL_NO));
+  await captureAfterText(page, /^Your report/, 'certification-unsent-report');
+  await pressButton(page, 'Go back');
+
+  await pressButton(page, 'Scan');
+  await scanCode(page, getDemoQrCode(SERIAL_NO));
+  await captureAfterText(page, /^Your report/, 'scan-unsent-report');
+
+  await pressButton(page, 'Monitor');
+  await captureAfterText(page, 'Your phone is offline', 'device-detail-unsent-report');
 });

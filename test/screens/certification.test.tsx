@@ -70,6 +70,20 @@ it('certifies a never-opened device offline', async () => {
   expect(await screen.findByText('Valid')).toBeOnTheScreen();
 });
 
+it('certifies from the index while the lookup of an offline phone hangs', async () => {
+  const device = buildDevice();
+  const app = await launchApp({ records: { devices: [device] } });
+  await app.waitForReferenceData('deviceIndex');
+  app.server.isOffline = true;
+  app.platform.server.adapter = (config) =>
+    config.url === '/devices/lookup' ? new Promise(() => undefined) : app.server.adapter(config);
+  await app.restart(path);
+
+  await scanCode(device.qrCode);
+
+  expect(await screen.findByText('Valid')).toBeOnTheScreen();
+});
+
 it.each([
   [true, 'Device not registered'],
   [false, "Can't check this code offline"],

@@ -31,6 +31,17 @@ describe('list', () => {
     expect(screen.getByText('Cooler fins clogged')).toBeOnTheScreen();
   });
 
+  it('searches the cached list while offline', async () => {
+    const app = await launchApp({ path: 'defects', records });
+    await screen.findByText('Drain valve stuck');
+    app.server.isOffline = true;
+
+    await enterText('Description, serial or company', 'dust');
+
+    await waitForTextRemoval('Drain valve stuck');
+    expect(screen.getByText('Cooler fins clogged')).toBeOnTheScreen();
+  });
+
   it("shows one device's defects", async () => {
     await launchApp({ path: `defects?deviceId=${device.id}`, records });
 

@@ -91,3 +91,26 @@ it('searches the device index while offline', async () => {
   await waitForTextRemoval('AC-1');
   expect(await screen.findByText('AC-2')).toBeOnTheScreen();
 });
+
+it('searches the device index while the request hangs', async () => {
+  const app = await launchDeviceList();
+  await app.waitForReferenceData('deviceIndex');
+  app.platform.server.adapter = () => new Promise(() => undefined);
+  await app.restart('devices');
+  await screen.findByText('AC-1');
+
+  await enterText(SEARCH_LABEL, 'orion');
+
+  await waitForTextRemoval('AC-1');
+  expect(await screen.findByText('AC-2')).toBeOnTheScreen();
+});
+
+it("opens a listed device offline with its row's details", async () => {
+  const app = await launchDeviceList();
+  await screen.findByText('Never connected');
+  app.server.isOffline = true;
+
+  await pressButton(/AC-1/);
+
+  expect(await screen.findByText('Responsible engineer')).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { buildDevice } from '../support/records';
 import { buildReport, createReportApp, launchReview } from '../support/reportRecords';
-import { pressButton } from '../support/testApp';
+import { pressButton, scanCode } from '../support/testApp';
 
 const DRAFT = { fields: { siteContactName: { input: 'Anna' } } };
 
@@ -25,6 +25,38 @@ it('resumes a draft', async () => {
   await launchListWithDraft();
 
   await pressButton('Continue');
+
+  expect(await screen.findByLabelText('Site contact')).toHaveDisplayValue('Anna');
+});
+
+it("resumes a draft from Home's card", async () => {
+  const app = await createReportApp();
+  await app.storeDraft(DRAFT);
+  await app.launch();
+
+  await pressButton(new RegExp(`Continue report · ${app.device.serialNo}`));
+
+  expect(await screen.findByLabelText('Site contact')).toHaveDisplayValue('Anna');
+});
+
+it("removes Home's card with the last draft", async () => {
+  await launchListWithDraft();
+  await pressButton('Delete');
+  await pressButton('Delete draft');
+
+  await pressButton('Go back');
+
+  await screen.findByText('Certification');
+  expect(screen.queryByText(/Continue report/)).toBeNull();
+});
+
+it("resumes a scanned device's draft", async () => {
+  const app = await createReportApp();
+  await app.storeDraft(DRAFT);
+  await app.launch('scan');
+  await scanCode(app.device.qrCode);
+
+  await pressButton('Continue report');
 
   expect(await screen.findByLabelText('Site contact')).toHaveDisplayValue('Anna');
 });

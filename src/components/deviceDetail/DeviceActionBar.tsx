@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { usePermission } from '../../context/AccountContext';
+import { useReportActionLabel } from '../../hooks/reports/useReports';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { Button } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
@@ -12,6 +13,7 @@ export function DeviceActionBar({ deviceId }: Props): ReactElement | null {
   const navigation = useNavigation();
   const canLogDefect = usePermission('defects.write');
   const canStartReport = usePermission('reports.write');
+  const reportActionLabel = useReportActionLabel(deviceId);
   // With icons, the buttons would stack on a narrow screen.
   const hasIcons = !useIsNarrowScreen();
   if (!canLogDefect && !canStartReport) return null;
@@ -29,7 +31,7 @@ export function DeviceActionBar({ deviceId }: Props): ReactElement | null {
         )}
         {canStartReport && (
           <Button
-            label="Start report"
+            label={reportActionLabel}
             icon={hasIcons ? 'document-text' : undefined}
             onPress={() => navigation.navigate('ReportForm', { deviceId })}
           />

@@ -12,6 +12,7 @@ import type { Metric } from '../../utils/metrics';
 import { joinDetails } from '../../utils/text';
 import { IconButton } from '../controls/IconButton';
 import { StatusChip } from '../display/StatusChip';
+import { UnsentReportBanner } from '../reports/UnsentReportBanner';
 import { HistoryCard } from '../telemetry/HistoryCard';
 import { LivePanel } from '../telemetry/LivePanel';
 import { ActiveAlertBanners } from './ActiveAlertBanners';
@@ -77,6 +78,7 @@ export function DeviceDetail({ summary, device, staleSince }: Props): ReactEleme
       >
         {device && <CommissioningBanner device={device} />}
         {device && <ActiveAlertBanners alerts={device.activeAlerts} />}
+        <UnsentReportBanner deviceId={summary.id} />
         <LivePanel
           {...chartProps}
           device={device}

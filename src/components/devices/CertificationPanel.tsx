@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { usePermission } from '../../context/AccountContext';
+import { useReportActionLabel } from '../../hooks/reports/useReports';
 import { useToday } from '../../hooks/useNow';
 import { DUE_STATUSES, getDueStatus } from '../../utils/deviceStatus';
 import { joinDetails } from '../../utils/text';
@@ -10,6 +11,7 @@ import { CardHeader } from '../display/CardHeader';
 import { StatusChip } from '../display/StatusChip';
 import { Row } from '../layout/Flex';
 import { SheetPanel } from '../layout/SheetPanel';
+import { UnsentReportBanner } from '../reports/UnsentReportBanner';
 import type { FoundDevice } from '../scanner/LookupResult';
 import { StaleChip } from '../states/StaleChip';
 import { MaintenanceCountdown } from './MaintenanceCountdown';
@@ -22,6 +24,7 @@ export function CertificationPanel({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const canWriteReports = usePermission('reports.write');
+  const reportActionLabel = useReportActionLabel(device.id);
   const today = useToday();
   const dueStatus = getDueStatus(device.nextMaintenanceAt, today);
   const params = { deviceId: device.id };
@@ -36,6 +39,7 @@ export function CertificationPanel({
         subtitle={joinDetails(device.companyName, device.model)}
         accessory={<StatusChip {...DUE_STATUSES[dueStatus]} />}
       />
+      <UnsentReportBanner deviceId={device.id} />
       <MaintenanceCountdown device={device} today={today} />
       {indexedAt !== null && (
         <Row>
@@ -45,7 +49,10 @@ export function CertificationPanel({
       <ButtonRow>
         <Button label="Scan again" icon="scan" variant="secondary" onPress={onScanAgain} />
         {canWriteReports ? (
-          <Button label="Start report" onPress={() => navigation.navigate('ReportForm', params)} />
+          <Button
+            label={reportActionLabel}
+            onPress={() => navigation.navigate('ReportForm', params)}
+          />
         ) : (
           <Button label="Open device" onPress={() => navigation.navigate('DeviceDetail', params)} />
         )}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCurrentUser } from '../../context/AccountContext';
+import { useReportActionLabel } from '../../hooks/reports/useReports';
 import { useToday } from '../../hooks/useNow';
 import type { RootNavigation } from '../../navigation/types';
 import { radii, spacing, tones } from '../../theme';
@@ -17,6 +18,7 @@ import { Banner } from '../display/Banner';
 import { IconBadge } from '../display/IconBadge';
 import { Row } from '../layout/Flex';
 import { SheetPanel } from '../layout/SheetPanel';
+import { UnsentReportBanner } from '../reports/UnsentReportBanner';
 import type { FoundDevice } from '../scanner/LookupResult';
 import { StaleChip } from '../states/StaleChip';
 import { DeviceOverview } from './DeviceOverview';
@@ -26,41 +28,43 @@ type DeviceAction = Presentation & {
   openScreen: (navigation: RootNavigation, device: DeviceSummary) => void;
 };
 
-const ACTIONS: DeviceAction[] = [
-  {
-    label: 'Monitor',
-    icon: 'pulse',
-    tone: 'info',
-    openScreen: (navigation, { id }) => navigation.navigate('DeviceDetail', { deviceId: id }),
-  },
-  {
-    label: 'Start report',
-    icon: 'document-text',
-    tone: 'orange',
-    permission: 'reports.write',
-    openScreen: (navigation, { id }) => navigation.navigate('ReportForm', { deviceId: id }),
-  },
-  {
-    label: 'Log defect',
-    icon: 'camera',
-    tone: 'warning',
-    permission: 'defects.write',
-    openScreen: (navigation, { id }) => navigation.navigate('DefectForm', { deviceId: id }),
-  },
-  {
-    label: 'Quality file',
-    icon: 'ribbon',
-    tone: 'violet',
-    permission: 'quality.read',
-    openScreen: (navigation, { qrCode }) => navigation.navigate('QualityFile', { qrCode }),
-  },
-  {
-    label: 'Manuals',
-    icon: 'book',
-    tone: 'teal',
-    openScreen: (navigation, { model }) => navigation.navigate('ManualList', { model }),
-  },
-];
+function listActions(reportActionLabel: string): DeviceAction[] {
+  return [
+    {
+      label: 'Monitor',
+      icon: 'pulse',
+      tone: 'info',
+      openScreen: (navigation, { id }) => navigation.navigate('DeviceDetail', { deviceId: id }),
+    },
+    {
+      label: reportActionLabel,
+      icon: 'document-text',
+      tone: 'orange',
+      permission: 'reports.write',
+      openScreen: (navigation, { id }) => navigation.navigate('ReportForm', { deviceId: id }),
+    },
+    {
+      label: 'Log defect',
+      icon: 'camera',
+      tone: 'warning',
+      permission: 'defects.write',
+      openScreen: (navigation, { id }) => navigation.navigate('DefectForm', { deviceId: id }),
+    },
+    {
+      label: 'Quality file',
+      icon: 'ribbon',
+      tone: 'violet',
+      permission: 'quality.read',
+      openScreen: (navigation, { qrCode }) => navigation.navigate('QualityFile', { qrCode }),
+    },
+    {
+      label: 'Manuals',
+      icon: 'book',
+      tone: 'teal',
+      openScreen: (navigation, { model }) => navigation.navigate('ManualList', { model }),
+    },
+  ];
+}
 
 type Props = { found: FoundDevice; onScanAgain: () => void };
 
@@ -70,7 +74,8 @@ export function DeviceActionsPanel({
   onScanAgain,
 }: Props): ReactElement {
   const navigation = useNavigation<RootNavigation>();
-  const actions = filterPermitted(ACTIONS, useCurrentUser());
+  const reportActionLabel = useReportActionLabel(device.id);
+  const actions = filterPermitted(listActions(reportActionLabel), useCurrentUser());
   const dueDate = device.nextMaintenanceAt;
   const dueStatus = DUE_STATUSES[getDueStatus(dueDate, useToday())];
 
@@ -86,6 +91,7 @@ export function DeviceActionsPanel({
             : 'No maintenance recorded'
         }
       />
+      <UnsentReportBanner deviceId={device.id} />
       {indexedAt !== null && (
         <Row>
           <StaleChip staleSince={indexedAt} />

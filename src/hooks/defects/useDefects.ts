@@ -1,16 +1,18 @@
-import { type InfiniteData, type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useCurrentUser } from '../../context/AccountContext';
 import { fetchDefect, fetchDefectCounts, fetchDefects } from '../../services/defectService';
 import { useCaptureTarget } from '../../stores/captureTargetStore';
+import { useConnectivityStore } from '../../stores/connectivityStore';
 import { useDefectDraftStore } from '../../stores/defectDraftStore';
 import { type DefectPayloads, getDefectQueryKey } from '../../sync/operations/defectOperations';
 import type { QueueEntry } from '../../sync/queue/types';
-import type { CurrentUser, Defect, DefectCounts, Page } from '../../types/api';
+import type { CurrentUser, Defect, DefectCounts } from '../../types/api';
 import type { MediaItem } from '../../types/media';
 import { isDefectBlank } from '../../utils/defects';
 import { foldText } from '../../utils/text';
 import { useQueueEntries, useQueueState } from '../queue/useQueue';
+import { useIsResponseSlow } from '../useIsResponseSlow';
+import { useListedRecord } from '../useListedRecord';
 import { type PagedResource, type Resource, usePagedResource, useResource } from '../useResource';
 
 const LIST_QUERY_KEY = ['defects', 'list'];
@@ -76,6 +78,32 @@ function matchesFilter(
   );
 }
 
+function useDefectPages(
+  deviceId: string | undefined,
+  searchText: string,
+  enabled = true,
+): PagedResource<Defect> {
+  return usePagedResource({
+    queryKey: [...LIST_QUERY_KEY, { deviceId }],
+    searchText,
+    fetchPage: (cursor) => fetchDefects({ deviceId, q: searchText || undefined, cursor }),
+    enabled,
+  });
+}
+
+/** Searches on the server, and in the cached list while the server is unreachable or slow. */
+function useDefectSearch(deviceId: string | undefined, searchText: string): PagedResource<Defect> {
+  const results = useDefectPages(deviceId, searchText);
+  const isOffline = useConnectivityStore((state) => state.isOffline);
+  const isSlow = useIsResponseSlow(LIST_QUERY_KEY);
+  const usesCache = searchText !== '' && (isOffline || isSlow || results.error !== null);
+  const { data: cachedDefects, staleSince } = useDefectPages(deviceId, '', usesCache);
+
+  if (!usesCache || cachedDefects === undefined) return results;
+  const matches = cachedDefects.filter((defect) => matchesFilter(defect, deviceId, searchText));
+  return { ...results, data: matches, staleSince, hasMore: false };
+}
+
 /** Lists drafts, then unsent defects, then the server's. */
 export function useDefects(
   deviceId: string | undefined,
@@ -83,11 +111,7 @@ export function useDefects(
 ): PagedResource<DefectItem> {
   const drafts = useDraftDefects();
   const queuedDefects = useQueuedDefects();
-  const defects = usePagedResource({
-    queryKey: [...LIST_QUERY_KEY, { deviceId }],
-    searchText,
-    fetchPage: (cursor) => fetchDefects({ deviceId, q: searchText || undefined, cursor }),
-  });
+  const defects = useDefectSearch(deviceId, searchText);
 
   const data = useMemo(() => {
     const queuedIds = new Set(queuedDefects.map(({ id }) => id));
@@ -109,30 +133,14 @@ export function useDefectCounts(deviceId: string | undefined): Resource<DefectCo
   });
 }
 
-function findListedDefect(
-  queryClient: QueryClient,
-  defectId: string,
-): { defect?: Defect; downloadedAt?: number } {
-  const lists = queryClient.getQueriesData<InfiniteData<Page<Defect>>>({
-    queryKey: LIST_QUERY_KEY,
-  });
-  for (const [queryKey, list] of lists) {
-    const defect = list?.pages.flatMap((page) => page.items).find(({ id }) => id === defectId);
-    if (defect) return { defect, downloadedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt };
-  }
-  return {};
-}
-
 /** Starts from the list's copy, so that every listed defect also opens offline. */
 export function useDefect(defectId: string): Resource<DefectItem> {
-  const listed = findListedDefect(useQueryClient(), defectId);
   const isQueueLoaded = useQueueState((state) => state.isLoaded);
   const queuedDefect = useQueuedDefects().find(({ id }) => id === defectId);
   const defect = useResource({
     queryKey: getDefectQueryKey(defectId),
     queryFn: () => fetchDefect(defectId),
-    initialData: listed.defect,
-    initialDataUpdatedAt: listed.downloadedAt,
+    ...useListedRecord<Defect>(LIST_QUERY_KEY, defectId),
     enabled: isQueueLoaded && queuedDefect === undefined,
   });
   return queuedDefect ? { ...defect, data: queuedDefect, staleSince: null } : defect;

@@ -6,8 +6,9 @@ import { useConnectivityStore } from '../../stores/connectivityStore';
 import { searchDeviceIndex } from '../../sync/deviceIndex';
 import { deviceIndexQuery } from '../../sync/reference/deviceReference';
 import type { Device, DeviceFilter, DeviceSummary } from '../../types/api';
+import { useIsResponseSlow } from '../useIsResponseSlow';
 import type { PagedResource, Resource } from '../useResource';
-import { getDeviceQueryKey, useDevices } from './useDevices';
+import { DEVICE_LIST_KEY, getDeviceQueryKey, useDevices } from './useDevices';
 
 /** Identifies a device without waiting for the network, also if it was never opened on this phone. */
 export function useDeviceSummary(deviceId: string | undefined): Resource<DeviceSummary> {
@@ -31,7 +32,7 @@ export function useDeviceSummary(deviceId: string | undefined): Resource<DeviceS
   };
 }
 
-/** Searches on the server, and in the device index while the server is unreachable. */
+/** Searches on the server, and in the device index while the server is unreachable or slow. */
 export function useDeviceSearch(
   searchText: string,
   filter?: DeviceFilter,
@@ -39,10 +40,12 @@ export function useDeviceSearch(
   const devices = useDevices({ q: searchText || undefined, filter });
   const { data: index, dataUpdatedAt } = useQuery(deviceIndexQuery);
   const isOffline = useConnectivityStore((state) => state.isOffline);
+  const isSlow = useIsResponseSlow(DEVICE_LIST_KEY);
 
   // The unfiltered list keeps its cached cards, which also show readings.
   const needsIndex = searchText !== '' || devices.data === undefined;
-  const usesIndex = (isOffline || devices.error !== null) && needsIndex && filter === undefined;
+  const usesIndex =
+    (isOffline || isSlow || devices.error !== null) && needsIndex && filter === undefined;
   const matches = useMemo(
     () => (usesIndex && index ? searchDeviceIndex(index, searchText) : null),
     [usesIndex, index, searchText],

@@ -1,10 +1,12 @@
-import { type QueryClient, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, type QueryClient, useQuery } from '@tanstack/react-query';
 import { hasProblemCode, hasStatus } from '../../services/apiError';
 import { lookUpDevice } from '../../services/deviceService';
+import { useConnectivityStore } from '../../stores/connectivityStore';
 import { VOLATILE_KEY } from '../../sync/cache/queryCache';
 import { type DeviceCode, findIndexedDevice } from '../../sync/deviceIndex';
 import { deviceIndexQuery } from '../../sync/reference/deviceReference';
 import type { Device, DeviceSummary } from '../../types/api';
+import { useQueueEntries } from '../queue/useQueue';
 import { getDeviceQueryKey } from './useDevices';
 
 /** `indexedAt` is the time of the device index if the answer came from it, and otherwise null. */
@@ -52,8 +54,20 @@ async function resolveDeviceCode(
 
 /** Resolves a scanned code on the server, or in the device index if the server is unreachable. */
 export function useDeviceLookup(code: DeviceCode): DeviceLookup | undefined {
-  return useQuery({
-    queryKey: [VOLATILE_KEY, 'deviceLookup', code],
+  const isOffline = useConnectivityStore((state) => state.isOffline);
+  const unsentReportCount = useQueueEntries('submitReport').length;
+  const lookup = useQuery({
+    // A report that leaves the queue changes a due date, so the count repeats the lookup.
+    queryKey: [VOLATILE_KEY, 'deviceLookup', code, unsentReportCount],
     queryFn: ({ client }) => resolveDeviceCode(client, code),
+    placeholderData: keepPreviousData,
   }).data;
+  // A phone that is known to be offline shows an indexed device without waiting for the timeout.
+  const indexLookup = useQuery({
+    queryKey: [VOLATILE_KEY, 'indexLookup', code],
+    queryFn: ({ client }) => lookUpInIndex(client, code),
+    enabled: isOffline,
+  }).data;
+
+  return lookup ?? (indexLookup?.outcome === 'found' ? indexLookup : undefined);
 }

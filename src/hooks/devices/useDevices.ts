@@ -1,7 +1,9 @@
 import { fetchDevice, fetchDevices } from '../../services/deviceService';
 import type { ApiQuery, Device } from '../../types/api';
+import { useListedRecord } from '../useListedRecord';
 import { type PagedResource, type Resource, usePagedResource, useResource } from '../useResource';
 
+export const DEVICE_LIST_KEY = ['devices', 'list'];
 const REFRESH_INTERVAL_MS = 30_000;
 
 export function getDeviceQueryKey(deviceId: string): string[] {
@@ -10,7 +12,7 @@ export function getDeviceQueryKey(deviceId: string): string[] {
 
 export function useDevices({ q, ...filters }: ApiQuery<'listDevices'>): PagedResource<Device> {
   return usePagedResource({
-    queryKey: ['devices', 'list', filters],
+    queryKey: [...DEVICE_LIST_KEY, filters],
     searchText: q,
     fetchPage: (cursor) => fetchDevices({ ...filters, q, cursor }),
     refetchInterval: REFRESH_INTERVAL_MS,
@@ -22,5 +24,6 @@ export function useDevice(deviceId: string): Resource<Device> {
     queryKey: getDeviceQueryKey(deviceId),
     queryFn: () => fetchDevice(deviceId),
     refetchInterval: REFRESH_INTERVAL_MS,
+    ...useListedRecord<Device>(DEVICE_LIST_KEY, deviceId),
   });
 }

@@ -65,3 +65,9 @@ export function useReport(reportId: string): Resource<MaintenanceReport> {
     queryFn: () => fetchReport(reportId),
   });
 }
+
+/** The label of a button that opens the report form, which resumes the device's draft if it has one. */
+export function useReportActionLabel(deviceId: string): string {
+  const hasDraft = useReportDrafts().some(({ content }) => content.device.id === deviceId);
+  return hasDraft ? 'Continue report' : 'Start report';
+}

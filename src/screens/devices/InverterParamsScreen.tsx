@@ -15,23 +15,18 @@ import { useSearch } from '../../hooks/useSearch';
 import type { ScreenProps } from '../../navigation/types';
 import { hasProblemCode } from '../../services/apiError';
 import { colors } from '../../theme';
-import type { InverterParam } from '../../types/api';
 import { formatShortDateTime } from '../../utils/dates';
-import { foldText, joinDetails } from '../../utils/text';
-
-function searchParams(params: InverterParam[], searchText: string): InverterParam[] {
-  const words = foldText(searchText).split(' ');
-  return params.filter(({ code, name }) =>
-    words.every((word) => foldText(`${code} ${name}`).includes(word)),
-  );
-}
+import { joinDetails } from '../../utils/text';
+import { containsAllWords } from '../../utils/wordSearch';
 
 export function InverterParamsScreen({ route }: ScreenProps<'InverterParams'>): ReactElement {
   const { deviceId } = route.params;
   const search = useSearch();
   const device = useDeviceSummary(deviceId).data;
   const params = useInverterParams(deviceId);
-  const matches = params.data && searchParams(params.data, search.query);
+  const matches = params.data?.filter(({ code, name }) =>
+    containsAllWords([code, name], search.query),
+  );
   const lastUpdateTime = Math.max(
     0,
     ...(params.data ?? []).map(({ updatedAt }) => Date.parse(updatedAt)),

@@ -9,11 +9,15 @@ export type AlertPayloads = {
   acknowledgeAlert: { alert: Alert; note: string };
 };
 
+export function getAlertQueryKey(alertId: string): string[] {
+  return ['alerts', 'detail', alertId];
+}
+
 export const alertOperations: OperationDefinitions<AlertPayloads> = {
   acknowledgeAlert: {
     getOrderingKey: ({ alert }) => `alert:${alert.id}`,
     send: ({ alert, note }) => acknowledgeAlert(alert.id, { note }),
-    getRecordQueryKey: ({ alert }) => ['alerts', 'detail', alert.id],
+    getRecordQueryKey: ({ alert }) => getAlertQueryKey(alert.id),
     describe: ({ alert }) => ({
       label: 'Alert acknowledgement',
       details: joinDetails(alert.serialNo, getAlertTitle(alert)),
