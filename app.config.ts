@@ -21,14 +21,27 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: applicationId, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: applicationId,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: applicationId,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#FFFFFF' },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it to take a photo before Android 10.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
+    // Listed first, because the changes of the first plugin are applied last.
+    './scripts/withoutUnusedCapabilities.ts',
     '@react-native-community/datetimepicker',
     'expo-asset',
     'expo-background-task',
