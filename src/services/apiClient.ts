@@ -1,7 +1,7 @@
 import axios, { AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { ServerConnection } from '../platform/platformAdapters';
 import { useConnectivityStore } from '../stores/connectivityStore';
-import { getSessionToken } from '../stores/sessionStore';
+import { getSessionToken, getSessionUserId } from '../stores/sessionStore';
 import { ApiError } from './apiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -47,20 +47,28 @@ function findResponseError({ status, data }: AxiosResponse<unknown>): ApiError |
   return status >= 400 ? new ApiError('http', status, isJson ? data : {}) : null;
 }
 
-function throwTransportError(error: unknown): never {
+function throwTransportError(error: unknown, elapsedMs: number): never {
   if (!axios.isAxiosError(error) || error.code === AxiosError.ERR_CANCELED) throw error;
 
   useConnectivityStore.setState({ isOffline: true });
-  throw new ApiError(error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'network');
+  // React Native on Android reports an elapsed timeout as a network error.
+  const timeoutMs = error.config?.timeout || Infinity;
+  const hasTimedOut = error.code === AxiosError.ETIMEDOUT || elapsedMs >= timeoutMs;
+  throw new ApiError(hasTimedOut ? 'timeout' : 'network');
 }
 
 /** Sends a request as the signed-in user. Rejects with an ApiError unless it was aborted. */
 export async function sendRequest<Data>(config: AxiosRequestConfig): Promise<AxiosResponse<Data>> {
   const token = getSessionToken();
+  const userId = getSessionUserId();
   const headers = { ...buildAuthorizationHeaders(token), ...config.headers };
+  const startedAt = performance.now();
   const response = await httpClient
     .request<Data>({ ...config, headers, allowAbsoluteUrls: false })
-    .catch(throwTransportError);
+    .catch((error) => throwTransportError(error, performance.now() - startedAt));
+
+  // The caller would cache this response for the next user.
+  if (userId !== undefined && userId !== getSessionUserId()) throw new ApiError('http', 401);
 
   const error = findResponseError(response);
   useConnectivityStore.setState({ isOffline: error?.kind === 'unexpected_response' });

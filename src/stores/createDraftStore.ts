@@ -35,7 +35,12 @@ export function createDraftStore<Content>(
 
       const { records, hasReadError } = await openStorage().readAll();
       if (userId !== getSessionUserId()) return;
-      const drafts = records.sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+
+      // A draft in memory is at least as new as its stored copy, and may not be stored at all.
+      const draftsById = new Map([...records, ...get().drafts].map((draft) => [draft.id, draft]));
+      const drafts = [...draftsById.values()].sort(
+        (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
+      );
       set({ drafts, isLoaded: true, hasReadError });
     },
 
@@ -51,7 +56,9 @@ export function createDraftStore<Content>(
     },
 
     deleteDraft: async (id) => {
+      const userId = getSessionUserId();
       await openStorage().remove(id);
+      if (userId !== getSessionUserId()) return;
       set({ drafts: get().drafts.filter((draft) => draft.id !== id) });
     },
   }));

@@ -11,6 +11,11 @@ export type RecordStorage<Item> = {
   remove: (id: string) => Promise<void>;
 };
 
+/** After a failed read a form opens empty, and its first edit would replace the stored draft. */
+function retryOnce<Result>(read: () => Promise<Result>): Promise<Result> {
+  return read().catch(read);
+}
+
 /** One user's records of one collection, each under the key `<collection>:<userId>:<id>`. */
 export function openRecordStorage<Item extends { id: string }>(
   collection: string,
@@ -20,8 +25,9 @@ export function openRecordStorage<Item extends { id: string }>(
   const keyPrefix = `${collection}:${userId}:`;
 
   async function readRecord(key: string): Promise<Item> {
+    const json = await retryOnce(() => AsyncStorage.getItem(key));
     // Only `write` stores under this prefix, so a matching version implies the type.
-    const stored = JSON.parse((await AsyncStorage.getItem(key)) ?? '') as StoredRecord<Item>;
+    const stored = JSON.parse(json ?? '') as StoredRecord<Item>;
     if (stored.formatVersion !== FORMAT_VERSION) {
       throw new Error(`Unsupported formatVersion ${stored.formatVersion} at key ${key}`);
     }
@@ -30,7 +36,7 @@ export function openRecordStorage<Item extends { id: string }>(
 
   return {
     readAll: async () => {
-      const allKeys = await AsyncStorage.getAllKeys().catch(() => null);
+      const allKeys = await retryOnce(() => AsyncStorage.getAllKeys()).catch(() => null);
       if (allKeys === null) return { records: [], hasReadError: true };
 
       const keys = allKeys.filter((key) => key.startsWith(keyPrefix));

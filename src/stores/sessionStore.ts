@@ -23,3 +23,11 @@ export function onUserChange(listener: () => void): () => void {
     if (state.session?.user.id !== previousState.session?.user.id) listener();
   });
 }
+
+/** Calls `listener` when the signed-in user's roles change, and returns the unsubscribe function. */
+export function onRolesChange(listener: () => void): () => void {
+  return useSessionStore.subscribe(({ session }, { session: previousSession }) => {
+    if (session === null || previousSession === null) return;
+    if (session.user.roles.join() !== previousSession.user.roles.join()) listener();
+  });
+}

@@ -1,13 +1,19 @@
 import { focusManager, type QueryClient } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import type { PlatformAdapters } from '../platform/platformAdapters';
 import { configureApiClient } from '../services/apiClient';
 import { useConnectivityStore } from '../stores/connectivityStore';
-import { getSessionUserId, onUserChange, useSessionStore } from '../stores/sessionStore';
+import {
+  getSessionUserId,
+  onRolesChange,
+  onUserChange,
+  useSessionStore,
+} from '../stores/sessionStore';
 import { createPersistedQueryCache, invalidateRecords } from './cache/queryCache';
 import { createEntrySender } from './queue/entrySender';
 import { type OfflineQueue, openOfflineQueue } from './queue/offlineQueue';
 import { prefetchReferenceData } from './reference/prefetchReferenceData';
+import { onServerRecovery } from './serverRecovery';
 import { createSessionManager, type SessionManager } from './session/sessionManager';
 
 /** The app's long-lived objects, which run outside React. */
@@ -26,13 +32,15 @@ export function createRuntime(platform: PlatformAdapters): Runtime {
   const sessionManager = createSessionManager(platform.secureStore, clearCache);
   let queue: OfflineQueue | null = null;
 
-  function synchronizeWithServer(): void {
+  function prefetchForUser(): void {
     const { session } = useSessionStore.getState();
-    if (session === null) return;
+    if (session) prefetchReferenceData(queryClient, session.user);
+  }
 
+  function synchronizeWithServer(): void {
     void queue?.flush();
     void sessionManager.refreshUser();
-    prefetchReferenceData(queryClient, session.user);
+    prefetchForUser();
   }
 
   function handleUserChange(): void {
@@ -46,23 +54,46 @@ export function createRuntime(platform: PlatformAdapters): Runtime {
     void (status === 401 ? sessionManager.expireSession() : sessionManager.refreshUser());
   }
 
+  function handleRolesChange(): void {
+    void queryClient.invalidateQueries();
+    prefetchForUser();
+  }
+
+  function handleConnectionChange(): void {
+    synchronizeWithServer();
+    void invalidateRecords(queryClient);
+  }
+
+  /** The queue keeps its backoff, because one of its uploads may be the request that fails. */
+  function handleServerRecovery(): void {
+    prefetchForUser();
+    void invalidateRecords(queryClient);
+  }
+
+  function handleAppStateChange(appState: AppStateStatus): void {
+    focusManager.setFocused(appState === 'active');
+    if (appState !== 'active') return;
+
+    // iOS can launch the app in the background while the keychain is unreadable.
+    void sessionManager.restoreSession();
+    synchronizeWithServer();
+  }
+
   function start(): () => void {
     configureApiClient(platform.server, handleAccessDenied);
-    const unsubscribeFromUser = onUserChange(handleUserChange);
-    const unsubscribeFromNetwork = platform.network.onConnectionChange(() => {
-      synchronizeWithServer();
-      void invalidateRecords(queryClient);
-    });
-    const appStateSubscription = AppState.addEventListener('change', (appState) => {
-      focusManager.setFocused(appState === 'active');
-      if (appState === 'active') synchronizeWithServer();
-    });
+    focusManager.setFocused(AppState.currentState !== 'background');
+    const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
+    const unsubscribeFunctions = [
+      onUserChange(handleUserChange),
+      onRolesChange(handleRolesChange),
+      onServerRecovery(sessionManager.refreshUser, handleServerRecovery),
+      platform.network.onConnectionChange(handleConnectionChange),
+    ];
 
     return () => {
       useSessionStore.setState(useSessionStore.getInitialState());
       useConnectivityStore.setState(useConnectivityStore.getInitialState());
-      unsubscribeFromUser();
-      unsubscribeFromNetwork();
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
       appStateSubscription.remove();
       queryClient.clear();
     };

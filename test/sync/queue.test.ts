@@ -166,7 +166,9 @@ describe('backoff', () => {
 describe('storage', () => {
   async function restartWithReadError(methodName) {
     const { phone } = await createQueueWithOfflineDefect();
-    AsyncStorage[methodName].mockRejectedValueOnce(new Error('Disk I/O error'));
+    const readError = new Error('Disk I/O error');
+    // A failed read is retried once.
+    AsyncStorage[methodName].mockRejectedValueOnce(readError).mockRejectedValueOnce(readError);
     phone.reopenQueue();
     phone.server.isOffline = false;
     await jest.advanceTimersByTimeAsync(FIRST_ATTEMPT_MS);

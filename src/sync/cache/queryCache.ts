@@ -17,7 +17,7 @@ const MAX_CACHE_AGE_MS = 60 * 24 * 60 * MINUTE_MS;
 
 export type PersistedQueryCache = {
   queryClient: QueryClient;
-  /** Removes every query from memory and storage, and every downloaded file. */
+  /** Removes every result from memory and storage, and every downloaded file. Refetches nothing. */
   clearCache: () => Promise<void>;
 };
 
@@ -28,6 +28,13 @@ function isRecordQuery({ queryKey }: Pick<Query, 'queryKey'>): boolean {
 /** Marks all lists, details and counts as outdated. Only the focused screen refetches at once. */
 export function invalidateRecords(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({ predicate: isRecordQuery });
+}
+
+/** True if the focused screen has a list, detail or count to show. */
+export function hasVisibleRecords(queryClient: QueryClient): boolean {
+  return queryClient
+    .getQueriesData({ type: 'active', predicate: isRecordQuery })
+    .some(([, data]) => data !== undefined);
 }
 
 export function createPersistedQueryCache(files: FileStore): PersistedQueryCache {
@@ -73,11 +80,14 @@ export function createPersistedQueryCache(files: FileStore): PersistedQueryCache
     if (query && isRecordQuery(query)) recordPersister.persistQuery(query).catch(console.warn);
   });
 
-  return {
-    queryClient,
-    clearCache: async () => {
-      queryClient.clear();
-      await Promise.all([recordStorage.clear(), referenceStorage.clear()]);
-    },
-  };
+  async function clearCache(): Promise<void> {
+    await queryClient.cancelQueries();
+    // Storage is cleared first, because an empty query restores itself from it.
+    await Promise.all([recordStorage.clear(), referenceStorage.clear()]);
+    queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+    // A mounted screen would keep showing the data of a removed query.
+    for (const query of queryClient.getQueryCache().getAll()) query.reset();
+  }
+
+  return { queryClient, clearCache };
 }

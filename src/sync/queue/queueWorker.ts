@@ -30,7 +30,8 @@ export function createQueueWorker(
       if (rejection === null || abortController.signal.aborted) throw error;
       return store.setRejection(entry.id, rejection);
     }
-    await store.removeEntry(entry.id);
+    // Removal also deletes the entry's draft, which is accessible only while its author is signed in.
+    if (!abortController.signal.aborted) await store.removeEntry(entry.id);
   }
 
   async function processEntry(entry: QueueEntry): Promise<void> {

@@ -24,7 +24,9 @@ export function deleteStoredToken(secureStore: SecureStore): Promise<void> {
 }
 
 export async function readStoredSession(secureStore: SecureStore): Promise<Session | null> {
-  const [token, user] = await Promise.all([secureStore.getItem(TOKEN_KEY), readStoredUser()]);
+  // Read in the reverse order of writeStoredSession, so that a concurrent sign-in keeps its token.
+  const token = await secureStore.getItem(TOKEN_KEY);
+  const user = await readStoredUser();
   // The iOS keychain survives a reinstall, so a token without a user is from an old installation.
   if (token && !user) await deleteStoredToken(secureStore);
   return token && user ? { token, user } : null;
@@ -34,6 +36,8 @@ export async function writeStoredSession(
   secureStore: SecureStore,
   session: Session,
 ): Promise<void> {
+  // An interrupted write must not leave the previous user's token beside this user.
+  await deleteStoredToken(secureStore);
   await writeStoredUser(session.user);
   await secureStore.setItem(TOKEN_KEY, session.token);
 }
