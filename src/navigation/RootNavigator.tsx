@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { InAppNotification } from '../components/notifications/InAppNotification';
 import { AccountContext } from '../context/AccountContext';
 import { useRuntime } from '../context/RuntimeContext';
@@ -15,6 +16,8 @@ import type { ModuleRoute, RootStackParams, RouteName } from './types';
 const Stack = createNativeStackNavigator<RootStackParams>();
 
 const SCREEN_OPTIONS = { headerShown: false, title: 'Plenum' };
+// A row can be tapped while the search keyboard is open, which must not cover the next screen.
+const SCREEN_LISTENERS = { blur: () => Keyboard.dismiss() };
 const THEME = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.background },
@@ -45,7 +48,7 @@ export function RootNavigator(): ReactElement {
   return (
     <AccountContext value={account}>
       <NavigationContainer theme={THEME} linking={buildLinkingOptions(routes, readLaunchUrl)}>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenListeners={SCREEN_LISTENERS}>
           <Stack.Screen name="Home" component={HomeScreen} />
           {routes.map(renderRoute)}
         </Stack.Navigator>

@@ -9,6 +9,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+
 const pickDate = Platform.select({
   android: (date) => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date),
   ios: (date) => {

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing, tones } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../display/AppText';
+import { AppModal } from './AppModal';
 import { Row } from './Flex';
 import { SheetPanel } from './SheetPanel';
 
@@ -13,15 +14,7 @@ type Props = { title: string; onClose: () => void; children: ReactNode };
 export function BottomSheet({ title, onClose, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-modal
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <AppModal accessibilityLabel={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <Pressable
           accessible={false}
@@ -45,7 +38,7 @@ export function BottomSheet({ title, onClose, children }: Props): ReactElement {
           {children}
         </SheetPanel>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { colors } from '../../theme';
 import { Button } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
@@ -31,6 +32,9 @@ export function ConfirmSheet({
     mutationFn: () => Promise.resolve(onConfirm()),
     onSuccess: () => onClose(),
   });
+
+  // KeyboardAvoidingView ignores a keyboard that was already open, which would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <BottomSheet title={title} onClose={onClose}>

@@ -1,27 +1,15 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { Animated, Easing, ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Animated, ScrollView, StyleSheet } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useEntryAnimation } from '../../hooks/useEntryAnimation';
 import { colors, radii, sizes, spacing } from '../../theme';
-
-const ENTRY_DURATION_MS = 200;
 
 type Props = { children: ReactNode };
 
 /** The white rounded surface of a sheet. On its own it is non-modal, as over the camera or map. */
 export function SheetPanel({ children }: Props): ReactElement {
   const bottomInset = useBottomInset();
-  const [translateY] = useState(() => new Animated.Value(sizes.bottomClearance));
-
-  useEffect(() => {
-    const animation = Animated.timing(translateY, {
-      toValue: 0,
-      duration: ENTRY_DURATION_MS,
-      easing: Easing.out(Easing.poly(3)),
-      useNativeDriver: true,
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [translateY]);
+  const translateY = useEntryAnimation(sizes.bottomClearance, 0);
 
   return (
     <Animated.View style={[styles.panel, { transform: [{ translateY }] }]}>

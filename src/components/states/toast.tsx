@@ -1,4 +1,4 @@
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import Toast from 'react-native-root-toast';
 import { colors, radii, sizes, spacing, tones } from '../../theme';
 import { describeError } from '../../utils/errorMessages';
@@ -16,11 +16,16 @@ type ToastAction = { label: string; onPress: () => void };
 
 let hideVisibleToast: (() => void) | undefined;
 
+/** react-native-root-toast ignores a keyboard that is already open. */
+function getUncoveredEdge(): ToastEdge {
+  return Keyboard.isVisible() ? 'top' : 'bottom';
+}
+
 /** Replaces the visible toast, and returns the function that hides the new one. */
 export function showToast(
   message: string,
   action?: ToastAction,
-  edge: ToastEdge = 'bottom',
+  edge = getUncoveredEdge(),
 ): () => void {
   hideVisibleToast?.();
   AccessibilityInfo.announceForAccessibility(message);

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { BottomSheet } from '../../components/layout/BottomSheet';
 import { colors } from '../../theme';
@@ -41,6 +41,7 @@ function IosDatePicker(props: DatePickerProps): ReactElement {
         display="inline"
         themeVariant="light"
         accentColor={colors.primary}
+        style={styles.calendar}
         value={date}
         {...getDateBounds(props)}
         onValueChange={(_event, selectedDate) => setDate(selectedDate)}
@@ -51,3 +52,6 @@ function IosDatePicker(props: DatePickerProps): ReactElement {
 }
 
 export const NativeDatePicker = Platform.OS === 'android' ? AndroidDatePicker : IosDatePicker;
+
+// The calendar sets its own width, so it does not stretch.
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });
