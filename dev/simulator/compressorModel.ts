@@ -5,6 +5,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './durations';
 import { findIncident, type Incident, type SimulatedDevice } from './scenario';
 
 const INCIDENT_RAMP_MS = 2 * MINUTE_MS;
+const VENTING_TIME_CONSTANT_MS = 3 * MINUTE_MS;
+const COOLING_TIME_CONSTANT_MS = 25 * MINUTE_MS;
+const ROOM_TEMP_C = 28;
 const PEAK_DEMAND_HOUR = 14;
 
 type AnalogReadings = Record<
@@ -76,6 +79,18 @@ function computeNormalReadings(device: SimulatedDevice, time: number): AnalogRea
   };
 }
 
+/** A fault stops the motor, after which the machine vents and cools down. */
+function computeStoppedReadings(readings: AnalogReadings, elapsedMs: number): AnalogReadings {
+  const heatFraction = Math.exp(-elapsedMs / COOLING_TIME_CONSTANT_MS);
+  return {
+    pressureBar: readings.pressureBar * Math.exp(-elapsedMs / VENTING_TIME_CONSTANT_MS),
+    currentFraction: 0,
+    freqHz: 0,
+    tempC: ROOM_TEMP_C + (readings.tempC - ROOM_TEMP_C) * heatFraction,
+    inverterTempC: ROOM_TEMP_C + (readings.inverterTempC - ROOM_TEMP_C) * heatFraction,
+  };
+}
+
 export function computeReadings(
   device: SimulatedDevice,
   time: number,
@@ -83,11 +98,15 @@ export function computeReadings(
 ): AnalogReadings {
   const readings = computeNormalReadings(device, time);
   const incident = findIncident(device, time - originTime);
-  const target = incident && INCIDENT_TARGETS[incident.type];
+  if (!incident) return readings;
+
+  const elapsedMs = time - originTime - incident.startOffset;
+  if (incident.type === 'fault') return computeStoppedReadings(readings, elapsedMs);
+
+  const target = INCIDENT_TARGETS[incident.type];
   if (!target) return readings;
 
   const [key, targetValue] = target;
-  const elapsedMs = time - originTime - incident.startOffset;
   const rampMs = Math.min(elapsedMs, incident.durationMs - elapsedMs, INCIDENT_RAMP_MS);
   const severity = (1 - computeWave(rampMs, 2 * INCIDENT_RAMP_MS)) / 2;
   const ripple = 0.005 * computeWave(time, 97 * SECOND_MS) + 0.002 * computeNoise(time, 0);
