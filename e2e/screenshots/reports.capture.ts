@@ -113,12 +113,12 @@ test('device with an unsent report', async ({ page }) => {
 
   await pressButton(page, /^Certification/);
   await scanCode(page, getDemoQrCode(SERIAL_NO));
-  await captureAfterText(page, /^Your report/, 'certification-unsent-report');
+  await captureAfterText(page, 'Report waiting to send', 'certification-unsent-report');
   await pressButton(page, 'Go back');
 
   await pressButton(page, 'Scan');
   await scanCode(page, getDemoQrCode(SERIAL_NO));
-  await captureAfterText(page, /^Your report/, 'scan-unsent-report');
+  await captureAfterText(page, 'Report waiting to send', 'scan-unsent-report');
 
   await pressButton(page, 'Monitor');
   await captureAfterText(page, 'Your phone is offline', 'device-detail-unsent-report');

@@ -34,10 +34,20 @@ export function findIndexedDevice(index: DeviceIndex, code: DeviceCode): DeviceS
   return index.devices[getSearchTexts(index).findIndex((text) => text.startsWith(prefix))];
 }
 
-export function searchDeviceIndex(index: DeviceIndex, searchText: string): DeviceSummary[] {
+function isDueBy({ nextMaintenanceAt }: DeviceSummary, date: string): boolean {
+  return nextMaintenanceAt !== null && nextMaintenanceAt <= date;
+}
+
+/** @param maxDueDate Limits the results to devices whose maintenance is due by this date. */
+export function searchDeviceIndex(
+  index: DeviceIndex,
+  searchText: string,
+  maxDueDate?: string,
+): DeviceSummary[] {
   const foldedSearchText = foldText(searchText);
   const searchTexts = getSearchTexts(index);
   return index.devices
     .filter((_device, position) => searchTexts[position]?.includes(foldedSearchText))
+    .filter((device) => maxDueDate === undefined || isDueBy(device, maxDueDate))
     .slice(0, MAX_SEARCH_RESULT_COUNT);
 }

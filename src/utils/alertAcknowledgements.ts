@@ -25,7 +25,7 @@ export function applyEntry(
   };
 }
 
-function matchesFilter(alert: Alert, filter: AlertFilter): boolean {
+export function matchesAlertFilter(alert: Alert, filter: AlertFilter): boolean {
   const keys = ['deviceId', 'type', 'status'] as const;
   return keys.every((key) => filter[key] === undefined || filter[key] === alert[key]);
 }
@@ -39,7 +39,7 @@ export function mergeEntries(
   const alertsById = new Map<string, AlertItem>(alerts.map((alert) => [alert.id, alert]));
   for (const entry of entries) {
     const alert = applyEntry(alertsById.get(entry.id) ?? entry.payload.alert, entry, user);
-    if (matchesFilter(alert, filter)) alertsById.set(alert.id, alert);
+    if (matchesAlertFilter(alert, filter)) alertsById.set(alert.id, alert);
     else alertsById.delete(alert.id);
   }
   return [...alertsById.values()].sort((a, b) => Date.parse(b.raisedAt) - Date.parse(a.raisedAt));
@@ -53,7 +53,7 @@ export function adjustCounts(
 ): AlertCounts {
   const pendingEntries = entries.filter(
     ({ rejection, payload }) =>
-      !rejection && matchesFilter(payload.alert, { ...filter, status: 'open' }),
+      !rejection && matchesAlertFilter(payload.alert, { ...filter, status: 'open' }),
   );
   const pendingCount = Math.min(pendingEntries.length, counts.open);
   return { open: counts.open - pendingCount, acknowledged: counts.acknowledged + pendingCount };

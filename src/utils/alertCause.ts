@@ -1,6 +1,6 @@
 import type { Alert, AlertType } from '../types/api';
 import { ALERT_TYPES } from './alertTypes';
-import { formatDate } from './dates';
+import { formatDate, getToday } from './dates';
 import { formatNumber } from './numbers';
 import { joinDetails } from './text';
 
@@ -21,14 +21,15 @@ export function getLimitLabel(type: AlertType): string {
 }
 
 /** Returns "104 °C" and "limit 100 °C". A part that the alert lacks is empty. */
-export function getAlertCauseParts({ type, measuredValue, limitValue, dueDate }: Alert): {
+export function getAlertCauseParts({ type, status, measuredValue, limitValue, dueDate }: Alert): {
   finding: string;
   limit: string;
 } {
   const limitLabel = getLimitLabel(type).toLowerCase();
+  const isOverdue = status !== 'cleared' && dueDate !== null && dueDate < getToday();
   return {
     finding: joinDetails(
-      dueDate && `Due ${formatDate(dueDate)}`,
+      dueDate && `${isOverdue ? 'Overdue since' : 'Due'} ${formatDate(dueDate)}`,
       measuredValue !== null && formatAlertValue(type, measuredValue),
     ),
     limit: limitValue === null ? '' : `${limitLabel} ${formatAlertValue(type, limitValue)}`,

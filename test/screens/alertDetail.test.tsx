@@ -121,6 +121,14 @@ it('prefills a service order with the alert', async () => {
   ).toBeOnTheScreen();
 });
 
+it('starts a report from a maintenance reminder', async () => {
+  const { alert } = await openAlert({ type: 'maintenance' });
+
+  await pressButton('Start report');
+
+  expect(await screen.findByText(`${alert.serialNo} · Report`)).toBeOnTheScreen();
+});
+
 describe('fault alert', () => {
   function openFaultAlert() {
     const fault = {

@@ -61,3 +61,32 @@ it('counts an alert with a rejected acknowledgement as open', async () => {
   await screen.findByText('Failed');
   expect(screen.getByRole('radio', { name: 'Open 1' })).toBeOnTheScreen();
 });
+
+it('filters the cached list by type while offline', async () => {
+  const alerts = [
+    buildAlert(buildDevice()),
+    buildAlert(buildDevice(), { type: 'overcurrent', measuredValue: 130, limitValue: 120 }),
+  ];
+  const app = await launchApp({ path: 'alerts', records: { alerts } });
+  await screen.findByText('104 °C');
+  app.server.isOffline = true;
+
+  await selectOption('Overcurrent');
+
+  await screen.findByText(/^Stale/);
+  expect(screen.getByText('130 A')).toBeOnTheScreen();
+  expect(screen.queryByText('104 °C')).toBeNull();
+});
+
+it('says that a reminder past its due date is overdue', async () => {
+  const reminder = {
+    type: 'inspection',
+    dueDate: '2020-03-05',
+    measuredValue: null,
+    limitValue: null,
+  };
+
+  await launchApp({ path: 'alerts', records: { alerts: [buildAlert(buildDevice(), reminder)] } });
+
+  expect(await screen.findByText('Overdue since 5 Mar 2020')).toBeOnTheScreen();
+});

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildDefect, buildMedia } from '../support/defectRecords';
 import { listAttachmentFiles, openDefectForm, saveDefect, takePhoto } from '../support/defectSteps';
 import { buildAccount, buildDevice } from '../support/records';
+import { waitForStoredText } from '../support/storage';
 import {
   enterText,
   launchApp,
@@ -44,6 +45,17 @@ describe('list', () => {
 
   it("shows one device's defects", async () => {
     await launchApp({ path: `defects?deviceId=${device.id}`, records });
+
+    expect(await screen.findByText('Cooler fins clogged')).toBeOnTheScreen();
+    expect(screen.queryByText('Drain valve stuck')).not.toBeOnTheScreen();
+  });
+
+  it("shows one device's defects from the stored list after an offline restart", async () => {
+    const app = await launchApp({ path: 'defects', records });
+    await waitForStoredText('Drain valve stuck');
+    app.server.isOffline = true;
+
+    await app.restart(`defects?deviceId=${device.id}`);
 
     expect(await screen.findByText('Cooler fins clogged')).toBeOnTheScreen();
     expect(screen.queryByText('Drain valve stuck')).not.toBeOnTheScreen();

@@ -159,3 +159,12 @@ it('moves the title into the bar once scrolled', async () => {
 
   expect(screen.getByRole('heading', { name: device.serialNo })).toHaveProp('numberOfLines', 1);
 });
+
+it("opens the device's acknowledged alerts if none is open", async () => {
+  const device = buildDevice();
+  await openDevice(device, { alerts: [buildAlert(device, { status: 'acknowledged' })] });
+
+  await pressButton(/1 acknowledged/);
+
+  expect(await screen.findByText('104 °C · limit 100 °C')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getDateFromToday } from '../../dev/demo/sequences';
 import { buildDevice } from '../support/records';
 import { waitForStoredText } from '../support/storage';
 import {
@@ -113,4 +114,19 @@ it("opens a listed device offline with its row's details", async () => {
   await pressButton(/AC-1/);
 
   expect(await screen.findByText('Responsible engineer')).toBeOnTheScreen();
+});
+
+it('lists the devices that need service from the index while offline', async () => {
+  const devices = [
+    buildDevice({ serialNo: 'AC-1', nextMaintenanceAt: getDateFromToday(14) }),
+    buildDevice({ serialNo: 'AC-2', nextMaintenanceAt: getDateFromToday(15) }),
+  ];
+  const app = await launchApp({ records: { devices } });
+  await app.waitForReferenceData('deviceIndex');
+  app.server.isOffline = true;
+
+  await app.restart('devices?filter=service_due');
+
+  expect(await screen.findByText('AC-1')).toBeOnTheScreen();
+  expect(screen.queryByText('AC-2')).toBeNull();
 });

@@ -31,7 +31,7 @@ it('offers no way to change an entry whose outcome is unknown', async () => {
 
   await pressButton('1 item is waiting to send.');
 
-  await screen.findByText('Alert acknowledgement');
+  await screen.findByText('Acknowledgement');
   expect(screen.queryAllByRole('button', { name: /Edit|Discard/ })).toHaveLength(0);
 });
 

@@ -15,7 +15,7 @@ it('starts a report for a chosen device', async () => {
   const app = await createReportApp();
   await app.launch('reports');
 
-  await pressButton('New report');
+  await pressButton('Start report');
   await pressButton(new RegExp(app.device.serialNo));
 
   expect(await screen.findByText(`${app.device.serialNo} · Report`)).toBeOnTheScreen();

@@ -4,7 +4,7 @@ import { buildDevice } from '../support/records';
 import { launchReview } from '../support/reportRecords';
 import { pressButton, scanCode } from '../support/testApp';
 
-const WAITING_TEXT = 'Your report is waiting to send';
+const WAITING_TEXT = 'Report waiting to send';
 
 async function submitReportWithResponse(status, expectedChipLabel) {
   const app = await launchReview();
@@ -51,7 +51,7 @@ it('opens from a scan for correction after a rejection', async () => {
   await app.restart('certification');
   await scanCode(app.device.qrCode);
 
-  await pressButton(/Your report wasn't accepted/);
+  await pressButton(/Report not accepted/);
 
   expect(await screen.findByRole('button', { name: 'Edit' })).toBeOnTheScreen();
 });

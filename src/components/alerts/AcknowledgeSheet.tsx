@@ -7,6 +7,7 @@ import type { AlertItem } from '../../utils/alertAcknowledgements';
 import { describeAlertCause } from '../../utils/alertCause';
 import { ALERT_TYPES } from '../../utils/alertTypes';
 import { joinDetails } from '../../utils/text';
+import { buildTextSchema } from '../../utils/textSchema';
 import { CardHeader } from '../display/CardHeader';
 import { Form } from '../forms/Form';
 import { FormTextField } from '../forms/FormTextField';
@@ -16,9 +17,7 @@ import { showToast } from '../states/toast';
 
 const MAX_NOTE_LENGTH = 1000;
 
-const schema = Yup.object({
-  note: Yup.string().max(MAX_NOTE_LENGTH, 'Keep the note to 1,000 characters'),
-});
+const schema = Yup.object({ note: buildTextSchema(MAX_NOTE_LENGTH) });
 
 type Props = { alert: AlertItem; onClose: () => void };
 

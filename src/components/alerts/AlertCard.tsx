@@ -12,7 +12,7 @@ import { Button } from '../controls/Button';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 import { Card } from '../display/Card';
-import { CardHeader } from '../display/CardHeader';
+import { IconBadge } from '../display/IconBadge';
 import { Column, Row } from '../layout/Flex';
 import { QueueStatusChip } from '../queue/QueueStatusChip';
 import { RejectionActions } from '../queue/RejectionActions';
@@ -30,30 +30,41 @@ export function AlertCard({ alert, onPress, onAcknowledge }: Props): ReactElemen
   return (
     <Card>
       <Touchable onPress={onPress}>
-        <Row align="flex-start">
-          <Column isFlexible>
-            <CardHeader
-              icon={icon}
-              tone={alert.status === 'cleared' ? 'neutral' : tone}
-              title={title}
-              subtitle={joinDetails(alert.serialNo, alert.companyName)}
-            />
+        {/* Unlike a CardHeader's accessory, the age stays beside a title that wraps. */}
+        <Row gap="md">
+          <IconBadge icon={icon} tone={alert.status === 'cleared' ? 'neutral' : tone} />
+          <Column gap="xxs" isFlexible>
+            <Row isSpread align="flex-start">
+              <AppText variant="row" numberOfLines={2}>
+                {title}
+              </AppText>
+              <AppText
+                variant="caption"
+                color={colors.textSecondary}
+                aria-label={age}
+                style={styles.age}
+              >
+                {age.replace(/^just | ago$/, '')}
+              </AppText>
+            </Row>
+            <AppText color={colors.textSecondary} numberOfLines={3}>
+              {joinDetails(alert.serialNo, alert.companyName)}
+            </AppText>
           </Column>
-          <AppText
-            variant="caption"
-            color={colors.textSecondary}
-            aria-label={age}
-            style={styles.age}
-          >
-            {age.replace(/^just | ago$/, '')}
-          </AppText>
         </Row>
       </Touchable>
       <Row isSpread>
         <AlertCause alert={alert} />
         {alert.queueEntry && <QueueStatusChip entry={alert.queueEntry} />}
+        {/* Keyed, so that focus does not follow a recycled row when the sheet closes. */}
         {canAcknowledge && (
-          <Button label="Acknowledge" variant="secondary" isCompact onPress={onAcknowledge} />
+          <Button
+            key={alert.id}
+            label="Acknowledge"
+            variant="secondary"
+            isCompact
+            onPress={onAcknowledge}
+          />
         )}
       </Row>
       <AcknowledgementNote alert={alert} />
@@ -62,4 +73,4 @@ export function AlertCard({ alert, onPress, onAcknowledge }: Props): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ age: { marginTop: spacing.xxs } });
+const styles = StyleSheet.create({ age: { flexShrink: 0, marginTop: spacing.xxs } });

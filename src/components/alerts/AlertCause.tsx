@@ -8,6 +8,8 @@ import { CONTROLLER_CAUSE, getAlertCauseParts } from '../../utils/alertCause';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 type Props = { alert: Alert };
 
 /** The measured value and its limit, or the link to a known fault code. */
@@ -32,7 +34,7 @@ export function AlertCause({ alert }: Props): ReactElement {
   return (
     <AppText color={colors.textSecondary}>
       <AppText variant="label">{finding}</AppText>
-      {limit !== '' && ` · ${limit}`}
+      {limit !== '' && ` · ${limit.replace(/ /g, NO_BREAK_SPACE)}`}
     </AppText>
   );
 }

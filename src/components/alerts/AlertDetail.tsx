@@ -1,20 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { usePermission } from '../../context/AccountContext';
 import { useAlertTitle } from '../../hooks/alerts/useAlertTitle';
 import { type AlertItem, needsAcknowledgement } from '../../utils/alertAcknowledgements';
-import { getAlertCauseParts } from '../../utils/alertCause';
 import { ALERT_STATUSES, isConditionAlert } from '../../utils/alertTypes';
 import { joinDetails } from '../../utils/text';
 import { Button } from '../controls/Button';
-import { LinkRow } from '../display/LinkRow';
-import { RowGroup } from '../display/RowGroup';
 import { StatusChip } from '../display/StatusChip';
 import { BottomBar } from '../layout/BottomBar';
 import { GradientHeader } from '../layout/GradientHeader';
 import { ScrollBody } from '../layout/ScrollBody';
 import { AlertCauseCard } from './AlertCauseCard';
 import { AlertCurveCard } from './AlertCurveCard';
+import { AlertLinks } from './AlertLinks';
 import { AlertTimeline } from './AlertTimeline';
 import { UnsentAcknowledgementCard } from './UnsentAcknowledgementCard';
 
@@ -26,16 +23,8 @@ type Props = {
 };
 
 export function AlertDetail({ alert, staleSince, onRefresh, onAcknowledge }: Props): ReactElement {
-  const navigation = useNavigation();
   const title = useAlertTitle(alert);
-  const canOpenOrder = usePermission('orders.write');
   const canAcknowledge = usePermission('alerts.acknowledge') && needsAcknowledgement(alert);
-  const { deviceId } = alert;
-
-  function handleOpenOrder(): void {
-    const { finding, limit } = getAlertCauseParts(alert);
-    navigation.navigate('OrderForm', { deviceId, fault: joinDetails(title, finding, limit) });
-  }
 
   return (
     <>
@@ -50,23 +39,7 @@ export function AlertDetail({ alert, staleSince, onRefresh, onAcknowledge }: Pro
         <AlertCauseCard alert={alert} />
         {isConditionAlert(alert) && <AlertCurveCard key={alert.id} alert={alert} />}
         <AlertTimeline alert={alert} />
-        <RowGroup>
-          <LinkRow
-            label="Monitor device"
-            icon="speedometer"
-            tone="info"
-            value={alert.model}
-            onPress={() => navigation.navigate('DeviceDetail', { deviceId })}
-          />
-          {canOpenOrder && (
-            <LinkRow
-              label="Open a service order"
-              icon="construct"
-              tone="violet"
-              onPress={handleOpenOrder}
-            />
-          )}
-        </RowGroup>
+        <AlertLinks alert={alert} />
       </ScrollBody>
       {canAcknowledge && (
         <BottomBar>

@@ -8,7 +8,7 @@ import { colors } from '../../theme';
 import { type DefectDevice, isDefectBlank, pickDefectDevice } from '../../utils/defects';
 import { IconButton } from '../controls/IconButton';
 import { DevicePicker } from '../devices/DevicePicker';
-import { StatusChip } from '../display/StatusChip';
+import { DraftSavedLabel } from '../drafts/DraftSavedLabel';
 import { ConfirmSheet } from '../layout/ConfirmSheet';
 import { HeaderBar } from '../layout/HeaderBar';
 import { Screen } from '../layout/Screen';
@@ -51,7 +51,7 @@ export function DefectEditor({ initialDraft }: Props): ReactElement {
 
   const draftActions = (
     <>
-      {!draft.hasWriteError && <StatusChip label="Draft saved" icon="checkmark" tone="neutral" />}
+      {!draft.hasWriteError && <DraftSavedLabel />}
       <IconButton
         icon="trash-outline"
         accessibilityLabel="Discard draft"

@@ -4,6 +4,7 @@ import type { DefectDraft } from '../../hooks/defects/useDefectDraft';
 import type { MediaCapture } from '../../hooks/media/useMediaCapture';
 import { describeEntryFailure } from '../../sync/operations/registry';
 import { joinDetails } from '../../utils/text';
+import { buildTextSchema } from '../../utils/textSchema';
 import { Button } from '../controls/Button';
 import { Banner } from '../display/Banner';
 import { Form } from '../forms/Form';
@@ -17,10 +18,7 @@ import { DefectMediaField } from './DefectMediaField';
 const MAX_DESCRIPTION_LENGTH = 2000;
 
 const schema = Yup.object({
-  description: Yup.string()
-    .trim()
-    .required('Describe the defect')
-    .max(MAX_DESCRIPTION_LENGTH, 'Keep the description to 2,000 characters'),
+  description: buildTextSchema(MAX_DESCRIPTION_LENGTH).required('Describe the defect'),
 });
 
 type Props = {

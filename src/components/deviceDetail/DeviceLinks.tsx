@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useCurrentUser } from '../../context/AccountContext';
+import { useAlertCounts } from '../../hooks/alerts/useAlerts';
 import { useDefectCounts } from '../../hooks/defects/useDefects';
 import { useQualityFile } from '../../hooks/quality/useQualityFiles';
 import { useInverterParams } from '../../hooks/telemetry/useTelemetry';
@@ -22,6 +23,21 @@ function InverterLink({ deviceId }: { deviceId: string }): ReactElement {
       tone="violet"
       value={paramCount ? formatNumber(paramCount) : undefined}
       onPress={() => navigation.navigate('InverterParams', { deviceId })}
+    />
+  );
+}
+
+function AlertsLink({ deviceId }: { deviceId: string }): ReactElement {
+  const navigation = useNavigation();
+  const counts = useAlertCounts({ deviceId }).data;
+  const status = counts?.open === 0 && counts.acknowledged > 0 ? 'acknowledged' : 'open';
+  return (
+    <LinkRow
+      label="Alerts"
+      icon="warning"
+      tone="error"
+      value={counts?.[status] ? `${counts[status]} ${status}` : undefined}
+      onPress={() => navigation.navigate('AlertList', { deviceId, status })}
     />
   );
 }
@@ -59,20 +75,11 @@ export function DeviceLinks({ summary, device }: Props): ReactElement {
   const { permissions } = useCurrentUser();
   const { id: deviceId, qrCode, model } = summary;
   const customerId = device?.customerId ?? null;
-  const activeAlertCount = device?.activeAlerts.length;
 
   return (
     <RowGroup>
       {summary.isNewSeries && <InverterLink deviceId={deviceId} />}
-      {permissions.includes('alerts.read') && (
-        <LinkRow
-          label="Alerts"
-          icon="warning"
-          tone="error"
-          value={activeAlertCount ? `${activeAlertCount} active` : undefined}
-          onPress={() => navigation.navigate('AlertList', { deviceId })}
-        />
-      )}
+      {permissions.includes('alerts.read') && <AlertsLink deviceId={deviceId} />}
       {permissions.includes('reports.read') && (
         <LinkRow
           label="Reports"

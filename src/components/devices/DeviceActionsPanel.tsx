@@ -3,18 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCurrentUser } from '../../context/AccountContext';
 import { useReportActionLabel } from '../../hooks/reports/useReports';
-import { useToday } from '../../hooks/useNow';
 import type { RootNavigation } from '../../navigation/types';
 import { radii, spacing, tones } from '../../theme';
 import type { DeviceSummary, Permission } from '../../types/api';
 import type { Presentation } from '../../types/presentation';
-import { formatDate } from '../../utils/dates';
-import { DUE_STATUSES, getDueStatus } from '../../utils/deviceStatus';
 import { filterPermitted } from '../../utils/permissions';
 import { Button } from '../controls/Button';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
-import { Banner } from '../display/Banner';
 import { IconBadge } from '../display/IconBadge';
 import { Row } from '../layout/Flex';
 import { SheetPanel } from '../layout/SheetPanel';
@@ -22,6 +18,7 @@ import { UnsentReportBanner } from '../reports/UnsentReportBanner';
 import type { FoundDevice } from '../scanner/LookupResult';
 import { StaleChip } from '../states/StaleChip';
 import { DeviceOverview } from './DeviceOverview';
+import { MaintenanceBanner } from './MaintenanceBanner';
 
 type DeviceAction = Presentation & {
   permission?: Permission;
@@ -76,21 +73,11 @@ export function DeviceActionsPanel({
   const navigation = useNavigation<RootNavigation>();
   const reportActionLabel = useReportActionLabel(device.id);
   const actions = filterPermitted(listActions(reportActionLabel), useCurrentUser());
-  const dueDate = device.nextMaintenanceAt;
-  const dueStatus = DUE_STATUSES[getDueStatus(dueDate, useToday())];
 
   return (
     <SheetPanel>
       <DeviceOverview device={device} titleVariant="section" />
-      <Banner
-        icon={dueStatus.icon}
-        tone={dueStatus.tone}
-        title={
-          dueDate
-            ? `Maintenance ${dueStatus.label.toLowerCase()} · due ${formatDate(dueDate)}`
-            : 'No maintenance recorded'
-        }
-      />
+      <MaintenanceBanner dueDate={device.nextMaintenanceAt} />
       <UnsentReportBanner deviceId={device.id} />
       {indexedAt !== null && (
         <Row>

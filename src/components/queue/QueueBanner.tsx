@@ -22,7 +22,7 @@ export function QueueBanner(): ReactElement | null {
     return <Banner icon="alert-circle" tone="error" title={title} onPress={handlePress} />;
   }
   if (isOffline) {
-    const title = `You're offline. ${entries.length > 0 ? waitingText : 'Nothing is waiting to send.'}`;
+    const title = `Offline. ${entries.length > 0 ? waitingText : 'Nothing is waiting to send.'}`;
     return <Banner icon="cloud-offline" tone="inverse" title={title} onPress={handlePress} />;
   }
   if (entries.length === 0) return null;

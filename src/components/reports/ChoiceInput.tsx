@@ -1,19 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { borderWidths, colors, radii, sizes, spacing, tones } from '../../theme';
 import type { ReportChoiceItem } from '../../types/api';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { Touchable } from '../controls/Touchable';
 import { AppText } from '../display/AppText';
 
-/** The total length of the option labels that fit in one row on a 320 pt screen. */
-const MAX_ROW_CHARACTER_COUNT = 25;
+/** The total length of the option labels that fit in one row. */
+const MAX_ROW_CHARACTER_COUNTS = { narrow: 23, regular: 25 };
 
 type Props = { item: ReportChoiceItem; value: string; onChange: (value: string) => void };
 
 /** Short options in one segmented row, and longer ones in two columns. */
 export function ChoiceInput({ item: { label, options }, value, onChange }: Props): ReactElement {
-  if (options.map((option) => option.label).join('').length <= MAX_ROW_CHARACTER_COUNT) {
+  const maxCharacterCount = MAX_ROW_CHARACTER_COUNTS[useIsNarrowScreen() ? 'narrow' : 'regular'];
+  if (options.map((option) => option.label).join('').length <= maxCharacterCount) {
     return (
       <SegmentedControl
         accessibilityLabel={label}

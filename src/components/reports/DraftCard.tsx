@@ -6,7 +6,7 @@ import { joinDetails } from '../../utils/text';
 import { Button } from '../controls/Button';
 import { Card } from '../display/Card';
 import { CardHeader } from '../display/CardHeader';
-import { StatusChip } from '../display/StatusChip';
+import { DraftChip } from '../drafts/DraftChip';
 import { Column, Row } from '../layout/Flex';
 import { DraftProgress } from './DraftProgress';
 
@@ -21,7 +21,7 @@ export function DraftCard({ draft, onContinue, onDelete }: Props): ReactElement 
         tone="orange"
         title={device.serialNo}
         subtitle={joinDetails(device.companyName, device.model)}
-        accessory={<StatusChip label="Draft" icon="pencil" tone="orange" />}
+        accessory={<DraftChip />}
       />
       <DraftProgress fields={fields} detail={formatDateTime(draft.updatedAt)} />
       <Row>

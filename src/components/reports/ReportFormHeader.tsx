@@ -1,26 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReportForm } from '../../hooks/reports/useReportForm';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useReportDraftStore } from '../../stores/reportDraftStore';
-import { borderWidths, colors, spacing, tones } from '../../theme';
+import { borderWidths, colors, spacing } from '../../theme';
 import { joinDetails } from '../../utils/text';
-import { AppText } from '../display/AppText';
 import { Banner } from '../display/Banner';
-import { Icon } from '../display/Icon';
+import { DraftSavedLabel } from '../drafts/DraftSavedLabel';
 import { Row } from '../layout/Flex';
 import { HeaderBar } from '../layout/HeaderBar';
 import { StepTab } from './StepTab';
-
-function SavedLabel(): ReactElement {
-  return (
-    <Row gap="xs">
-      <Icon name="checkmark-circle" size="chip" color={tones.success.solid} />
-      <AppText variant="caption" color={colors.textSecondary}>
-        Draft saved
-      </AppText>
-    </Row>
-  );
-}
 
 export function ReportFormHeader(): ReactElement {
   const reportId = useReportForm((state) => state.reportId);
@@ -29,12 +18,13 @@ export function ReportFormHeader(): ReactElement {
   const saveDraft = useReportForm((state) => state.saveDraft);
   const hasDraft = useReportDraftStore(({ drafts }) => drafts.some(({ id }) => id === reportId));
   const hasWriteError = useReportDraftStore((state) => state.hasWriteError);
+  const isNarrow = useIsNarrowScreen();
 
   return (
     <View style={styles.header}>
       <HeaderBar
-        title={joinDetails(serialNo, 'Report')}
-        actions={hasDraft && !hasWriteError && <SavedLabel />}
+        title={isNarrow ? serialNo : joinDetails(serialNo, 'Report')}
+        actions={hasDraft && !hasWriteError && <DraftSavedLabel />}
       />
       <Row role="tablist" style={styles.tabs}>
         {sections.map((section, index) => (

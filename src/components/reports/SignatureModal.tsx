@@ -3,6 +3,7 @@ import { Modal, StyleSheet } from 'react-native';
 import * as Yup from 'yup';
 import { spacing } from '../../theme';
 import type { Signature } from '../../types/api';
+import { buildTextSchema } from '../../utils/textSchema';
 import { Form } from '../forms/Form';
 import { FormTextField } from '../forms/FormTextField';
 import { SubmitButton } from '../forms/SubmitButton';
@@ -17,10 +18,7 @@ const MAX_NAME_LENGTH = 80;
 const MAX_POINT_COUNT = 4000;
 
 const schema = Yup.object({
-  signerName: Yup.string()
-    .trim()
-    .required('Enter the name of the person who signs')
-    .max(MAX_NAME_LENGTH, `Keep the name to ${MAX_NAME_LENGTH} characters`),
+  signerName: buildTextSchema(MAX_NAME_LENGTH).required('Enter the name of the person who signs'),
   strokes: Yup.array()
     .min(1, 'Sign in the box')
     .test(

@@ -18,10 +18,8 @@ export function UnsentReportBanner({ deviceId }: Props): ReactElement | null {
     <Banner
       icon={isRejected ? 'alert-circle' : 'cloud-upload'}
       tone={isRejected ? 'error' : 'info'}
-      title={isRejected ? "Your report wasn't accepted" : 'Your report is waiting to send'}
-      message={
-        isRejected ? 'Correct it to update the due date.' : 'The due date updates once it is sent.'
-      }
+      title={isRejected ? 'Report not accepted' : 'Report waiting to send'}
+      message={isRejected ? 'Correct it to update the due date.' : 'It will update the due date.'}
       onPress={() => navigation.navigate('ReportDetail', { reportId: entry.id })}
     />
   );

@@ -51,7 +51,7 @@ export function ScanPrompt({
       icon="qr-code"
       tone="info"
       title="Scan the QR label"
-      message="Hold the label beside the nameplate inside the frame."
+      message="It is beside the compressor's nameplate."
     >
       {typeButton}
     </ScanNotice>

@@ -43,7 +43,7 @@ export function LivePanel({
   );
 
   const connection = telemetry ?? device;
-  const isLive = connection?.online === true && !isPhoneOffline && liveTelemetry.error === null;
+  const isLive = telemetry?.online === true && !isPhoneOffline && liveTelemetry.error === null;
   const activeAlerts = device?.activeAlerts ?? [];
   const markerColor = hasMetricAlert(activeAlerts, metric) ? tones.error.solid : colors.primary;
 

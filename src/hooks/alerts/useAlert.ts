@@ -7,8 +7,8 @@ import type { Alert } from '../../types/api';
 import { type AlertItem, applyEntry } from '../../utils/alertAcknowledgements';
 import { useQueueEntries } from '../queue/useQueue';
 import { useListedRecord } from '../useListedRecord';
-import { type Resource, useResource } from '../useResource';
-import { ALERT_LIST_KEY, ALERT_REFRESH_INTERVAL_MS, useAlertPages } from './useAlerts';
+import { type Resource, usePagedResource, useResource } from '../useResource';
+import { ALERT_LIST_KEY, ALERT_REFRESH_INTERVAL_MS, buildAlertListQuery } from './useAlerts';
 
 /** The server's alert, or until it has loaded its copy in a cached list. */
 function useServerAlert(alertId: string): Resource<Alert> {
@@ -22,8 +22,11 @@ function useServerAlert(alertId: string): Resource<Alert> {
   // After a restart, a stored list is in memory only once its query has run.
   const hasFailed = detail.data === undefined && (isOffline || detail.error !== null);
   const needsStoredLists = hasFailed && !isRejection(detail.error);
-  useAlertPages({ status: 'open' }, needsStoredLists);
-  useAlertPages({ status: 'acknowledged' }, needsStoredLists);
+  usePagedResource({ ...buildAlertListQuery({ status: 'open' }), enabled: needsStoredLists });
+  usePagedResource({
+    ...buildAlertListQuery({ status: 'acknowledged' }),
+    enabled: needsStoredLists,
+  });
   const { initialData: listedAlert, initialDataUpdatedAt: listedAt = null } =
     useListedRecord<Alert>(ALERT_LIST_KEY, alertId);
 

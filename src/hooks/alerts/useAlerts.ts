@@ -6,31 +6,33 @@ import {
   adjustCounts,
   type AlertFilter,
   type AlertItem,
+  matchesAlertFilter,
   mergeEntries,
 } from '../../utils/alertAcknowledgements';
 import { useQueueEntries } from '../queue/useQueue';
-import { type PagedResource, type Resource, usePagedResource, useResource } from '../useResource';
+import { type ListQuery, useFleetList } from '../useFleetList';
+import { type PagedResource, type Resource, useResource } from '../useResource';
 
 export const ALERT_REFRESH_INTERVAL_MS = 15_000;
 export const ALERT_LIST_KEY = ['alerts', 'list'];
 
 /** The server's list, without unsent acknowledgements. */
-export function useAlertPages(
-  { deviceId, type, status }: AlertFilter,
-  enabled = true,
-): PagedResource<Alert> {
-  return usePagedResource({
-    queryKey: [...ALERT_LIST_KEY, { deviceId, type, status }],
-    fetchPage: (cursor) => fetchAlerts({ deviceId, type, status, cursor }),
+export function buildAlertListQuery(filter: AlertFilter): ListQuery<Alert> {
+  return {
+    queryKey: [...ALERT_LIST_KEY, filter],
+    fetchPage: (cursor) => fetchAlerts({ ...filter, cursor }),
     refetchInterval: ALERT_REFRESH_INTERVAL_MS,
-    enabled,
-  });
+  };
 }
 
 export function useAlerts({ deviceId, type, status }: AlertFilter): PagedResource<AlertItem> {
   const user = useCurrentUser();
   const entries = useQueueEntries('acknowledgeAlert');
-  const alerts = useAlertPages({ deviceId, type, status });
+  const alerts = useFleetList({
+    query: buildAlertListQuery({ deviceId, type, status }),
+    fleetQuery: buildAlertListQuery({ status }),
+    isMatch: (alert) => matchesAlertFilter(alert, { deviceId, type }),
+  });
 
   const data = useMemo(() => {
     const items = mergeEntries(alerts.data ?? [], entries, user, { deviceId, type, status });

@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { useCurrentUser } from '../../context/AccountContext';
 import { fetchDefect, fetchDefectCounts, fetchDefects } from '../../services/defectService';
 import { useCaptureTarget } from '../../stores/captureTargetStore';
-import { useConnectivityStore } from '../../stores/connectivityStore';
 import { useDefectDraftStore } from '../../stores/defectDraftStore';
 import { type DefectPayloads, getDefectQueryKey } from '../../sync/operations/defectOperations';
 import type { QueueEntry } from '../../sync/queue/types';
@@ -11,9 +10,9 @@ import type { MediaItem } from '../../types/media';
 import { isDefectBlank } from '../../utils/defects';
 import { foldText } from '../../utils/text';
 import { useQueueEntries, useQueueState } from '../queue/useQueue';
-import { useIsResponseSlow } from '../useIsResponseSlow';
+import { type ListQuery, useFleetList } from '../useFleetList';
 import { useListedRecord } from '../useListedRecord';
-import { type PagedResource, type Resource, usePagedResource, useResource } from '../useResource';
+import { type PagedResource, type Resource, useResource } from '../useResource';
 
 const LIST_QUERY_KEY = ['defects', 'list'];
 
@@ -78,30 +77,12 @@ function matchesFilter(
   );
 }
 
-function useDefectPages(
-  deviceId: string | undefined,
-  searchText: string,
-  enabled = true,
-): PagedResource<Defect> {
-  return usePagedResource({
+function buildListQuery(deviceId?: string, searchText = ''): ListQuery<Defect> {
+  return {
     queryKey: [...LIST_QUERY_KEY, { deviceId }],
     searchText,
     fetchPage: (cursor) => fetchDefects({ deviceId, q: searchText || undefined, cursor }),
-    enabled,
-  });
-}
-
-/** Searches on the server, and in the cached list while the server is unreachable or slow. */
-function useDefectSearch(deviceId: string | undefined, searchText: string): PagedResource<Defect> {
-  const results = useDefectPages(deviceId, searchText);
-  const isOffline = useConnectivityStore((state) => state.isOffline);
-  const isSlow = useIsResponseSlow(LIST_QUERY_KEY);
-  const usesCache = searchText !== '' && (isOffline || isSlow || results.error !== null);
-  const { data: cachedDefects, staleSince } = useDefectPages(deviceId, '', usesCache);
-
-  if (!usesCache || cachedDefects === undefined) return results;
-  const matches = cachedDefects.filter((defect) => matchesFilter(defect, deviceId, searchText));
-  return { ...results, data: matches, staleSince, hasMore: false };
+  };
 }
 
 /** Lists drafts, then unsent defects, then the server's. */
@@ -111,7 +92,11 @@ export function useDefects(
 ): PagedResource<DefectItem> {
   const drafts = useDraftDefects();
   const queuedDefects = useQueuedDefects();
-  const defects = useDefectSearch(deviceId, searchText);
+  const defects = useFleetList({
+    query: buildListQuery(deviceId, searchText),
+    fleetQuery: buildListQuery(),
+    isMatch: (defect) => matchesFilter(defect, deviceId, searchText),
+  });
 
   const data = useMemo(() => {
     const queuedIds = new Set(queuedDefects.map(({ id }) => id));

@@ -6,9 +6,11 @@ import { useConnectivityStore } from '../../stores/connectivityStore';
 import { searchDeviceIndex } from '../../sync/deviceIndex';
 import { deviceIndexQuery } from '../../sync/reference/deviceReference';
 import type { Device, DeviceFilter, DeviceSummary } from '../../types/api';
+import { getServiceDueThreshold } from '../../utils/deviceStatus';
 import { useIsResponseSlow } from '../useIsResponseSlow';
+import { useToday } from '../useNow';
 import type { PagedResource, Resource } from '../useResource';
-import { DEVICE_LIST_KEY, getDeviceQueryKey, useDevices } from './useDevices';
+import { getDeviceQueryKey, useDevices } from './useDevices';
 
 /** Identifies a device without waiting for the network, also if it was never opened on this phone. */
 export function useDeviceSummary(deviceId: string | undefined): Resource<DeviceSummary> {
@@ -40,15 +42,19 @@ export function useDeviceSearch(
   const devices = useDevices({ q: searchText || undefined, filter });
   const { data: index, dataUpdatedAt } = useQuery(deviceIndexQuery);
   const isOffline = useConnectivityStore((state) => state.isOffline);
-  const isSlow = useIsResponseSlow(DEVICE_LIST_KEY);
+  const isSlow = useIsResponseSlow();
+  const today = useToday();
 
-  // The unfiltered list keeps its cached cards, which also show readings.
+  // Without a search the list keeps its cached cards, which also show readings.
   const needsIndex = searchText !== '' || devices.data === undefined;
+  // The index holds due dates, but no connection status.
+  const isIndexSufficient = filter === undefined || filter === 'service_due';
+  const maxDueDate = filter === 'service_due' ? getServiceDueThreshold(today) : undefined;
   const usesIndex =
-    (isOffline || isSlow || devices.error !== null) && needsIndex && filter === undefined;
+    (isOffline || isSlow || devices.error !== null) && needsIndex && isIndexSufficient;
   const matches = useMemo(
-    () => (usesIndex && index ? searchDeviceIndex(index, searchText) : null),
-    [usesIndex, index, searchText],
+    () => (usesIndex && index ? searchDeviceIndex(index, searchText, maxDueDate) : null),
+    [usesIndex, index, searchText, maxDueDate],
   );
 
   if (matches === null) return devices;

@@ -3,7 +3,7 @@ import type { ApiQuery, Device } from '../../types/api';
 import { useListedRecord } from '../useListedRecord';
 import { type PagedResource, type Resource, usePagedResource, useResource } from '../useResource';
 
-export const DEVICE_LIST_KEY = ['devices', 'list'];
+const LIST_QUERY_KEY = ['devices', 'list'];
 const REFRESH_INTERVAL_MS = 30_000;
 
 export function getDeviceQueryKey(deviceId: string): string[] {
@@ -12,7 +12,7 @@ export function getDeviceQueryKey(deviceId: string): string[] {
 
 export function useDevices({ q, ...filters }: ApiQuery<'listDevices'>): PagedResource<Device> {
   return usePagedResource({
-    queryKey: [...DEVICE_LIST_KEY, filters],
+    queryKey: [...LIST_QUERY_KEY, filters],
     searchText: q,
     fetchPage: (cursor) => fetchDevices({ ...filters, q, cursor }),
     refetchInterval: REFRESH_INTERVAL_MS,
@@ -24,6 +24,6 @@ export function useDevice(deviceId: string): Resource<Device> {
     queryKey: getDeviceQueryKey(deviceId),
     queryFn: () => fetchDevice(deviceId),
     refetchInterval: REFRESH_INTERVAL_MS,
-    ...useListedRecord<Device>(DEVICE_LIST_KEY, deviceId),
+    ...useListedRecord<Device>(LIST_QUERY_KEY, deviceId),
   });
 }

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { fetchReportPrefill } from '../../services/reportService';
-import { modelsQuery } from '../../sync/reference/deviceReference';
 import { listItems } from '../../utils/reportFields';
 import { buildModelFields, buildServerFields } from '../../utils/reportPrefill';
+import { useDeviceModel } from '../telemetry/useTelemetry';
 import { useReportForm, useReportFormStore } from './useReportForm';
 
 /** Fills the open form as its sources arrive. The form works without them, so a failure is not shown. */
@@ -11,7 +11,7 @@ export function useReportPrefill(): void {
   const store = useReportFormStore();
   const device = useReportForm((state) => state.device);
   const [openedAt] = useState(Date.now);
-  const model = useQuery(modelsQuery).data?.find((candidate) => candidate.model === device.model);
+  const model = useDeviceModel(device.model);
   const { data } = useQuery({
     queryKey: ['reports', 'prefill', device.id],
     // The time is part of the data, so that a result restored from storage keeps it.

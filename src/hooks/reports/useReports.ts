@@ -8,7 +8,10 @@ import { getReportQueryKey } from '../../sync/operations/reportOperations';
 import type { QueueEntry } from '../../sync/queue/types';
 import type { MaintenanceReport, ReportSummary } from '../../types/api';
 import { useQueueEntries } from '../queue/useQueue';
-import { type PagedResource, type Resource, usePagedResource, useResource } from '../useResource';
+import { type ListQuery, useFleetList } from '../useFleetList';
+import { type PagedResource, type Resource, useResource } from '../useResource';
+
+const LIST_QUERY_KEY = ['reports', 'list'];
 
 export type ReportRow =
   | ({ kind: 'draft' } & Draft<ReportDraft>)
@@ -30,13 +33,21 @@ export function useReportDrafts(): Draft<ReportDraft>[] {
   );
 }
 
+function buildListQuery(deviceId?: string): ListQuery<ReportSummary> {
+  return {
+    queryKey: [...LIST_QUERY_KEY, { deviceId }],
+    fetchPage: (cursor) => fetchReports({ deviceId, cursor }),
+  };
+}
+
 /** Lists drafts, then unsent reports, then the server's reports. */
 export function useReportRows(deviceId: string | undefined): PagedResource<ReportRow> {
   const drafts = useReportDrafts();
   const entries = useQueueEntries('submitReport');
-  const reports = usePagedResource({
-    queryKey: ['reports', 'list', { deviceId }],
-    fetchPage: (cursor) => fetchReports({ deviceId, cursor }),
+  const reports = useFleetList({
+    query: buildListQuery(deviceId),
+    fleetQuery: buildListQuery(),
+    isMatch: (report) => report.deviceId === deviceId,
   });
 
   const data = useMemo(() => {

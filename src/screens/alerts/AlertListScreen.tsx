@@ -32,7 +32,7 @@ function describeOpenCount(openCount: number | undefined): string {
 
 export function AlertListScreen({ navigation, route }: ScreenProps<'AlertList'>): ReactElement {
   const deviceId = route.params?.deviceId;
-  const [status, setStatus] = useState<AlertStatus>('open');
+  const [status, setStatus] = useState(route.params?.status ?? 'open');
   const [type, setType] = useState<AlertType>();
   const [selectedAlert, setSelectedAlert] = useState<AlertItem | null>(null);
   const alerts = useAlerts({ deviceId, type, status });

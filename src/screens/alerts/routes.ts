@@ -1,9 +1,10 @@
 import type { ModuleRoute } from '../../navigation/types';
+import type { AlertStatus } from '../../types/api';
 import { AlertDetailScreen } from './AlertDetailScreen';
 import { AlertListScreen } from './AlertListScreen';
 
 export type AlertParams = {
-  AlertList: { deviceId?: string } | undefined;
+  AlertList: { deviceId?: string; status?: AlertStatus } | undefined;
   AlertDetail: { alertId: string; sheet?: 'acknowledge' };
 };
 

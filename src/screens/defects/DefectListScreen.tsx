@@ -3,7 +3,7 @@ import { Button } from '../../components/controls/Button';
 import { FloatingButton } from '../../components/controls/FloatingButton';
 import { SearchField } from '../../components/controls/SearchField';
 import { DefectCard } from '../../components/defects/DefectCard';
-import { Banner } from '../../components/display/Banner';
+import { DraftReadErrorBanner } from '../../components/drafts/DraftReadErrorBanner';
 import { LargeTitleHeader } from '../../components/layout/LargeTitleHeader';
 import { Screen } from '../../components/layout/Screen';
 import { QueueBanner } from '../../components/queue/QueueBanner';
@@ -44,14 +44,7 @@ export function DefectListScreen({ navigation, route }: ScreenProps<'DefectList'
         staleSince={defects.staleSince}
       >
         <QueueBanner />
-        {hasDraftReadError && (
-          <Banner
-            icon="alert-circle"
-            tone="error"
-            title="Some drafts couldn't be read. Tap to try again."
-            onPress={() => void loadDrafts()}
-          />
-        )}
+        {hasDraftReadError && <DraftReadErrorBanner onRetry={loadDrafts} />}
         <SearchField search={search} placeholder="Description, serial or company" />
       </LargeTitleHeader>
       <ResourceList

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { FloatingButton } from '../../components/controls/FloatingButton';
 import { Button } from '../../components/controls/Button';
 import { Banner } from '../../components/display/Banner';
+import { DraftReadErrorBanner } from '../../components/drafts/DraftReadErrorBanner';
 import { ConfirmSheet } from '../../components/layout/ConfirmSheet';
 import { LargeTitleHeader } from '../../components/layout/LargeTitleHeader';
 import { Screen } from '../../components/layout/Screen';
@@ -25,6 +26,7 @@ export function ReportListScreen({ navigation, route }: ScreenProps<'ReportList'
   const loadDrafts = useReportDraftStore((state) => state.loadDrafts);
   const deleteDraft = useReportDraftStore((state) => state.deleteDraft);
   const [draftIdToDelete, setDraftIdToDelete] = useState<string | null>(null);
+  const isEmpty = rows.data?.length === 0;
   const hasLocalRowsOnly =
     rows.data !== undefined && rows.error !== null && rows.staleSince === null;
 
@@ -63,19 +65,12 @@ export function ReportListScreen({ navigation, route }: ScreenProps<'ReportList'
         subtitle={device ? joinDetails(device.serialNo, device.companyName) : 'Maintenance visits'}
         staleSince={rows.staleSince}
       >
-        {hasReadError && (
-          <Banner
-            icon="alert-circle"
-            tone="error"
-            title="Some drafts couldn't be read. Tap to retry."
-            onPress={() => void loadDrafts()}
-          />
-        )}
+        {hasReadError && <DraftReadErrorBanner onRetry={loadDrafts} />}
         {hasLocalRowsOnly && (
           <Banner
             icon="cloud-offline"
             tone="neutral"
-            title="Couldn't load past reports. Tap to retry."
+            title="Couldn't load past reports. Tap to try again."
             onPress={() => void rows.refetch()}
           />
         )}
@@ -94,7 +89,9 @@ export function ReportListScreen({ navigation, route }: ScreenProps<'ReportList'
           actions: canWrite && <Button label="Start report" icon="add" onPress={handleAdd} />,
         }}
       />
-      {canWrite && <FloatingButton accessibilityLabel="New report" onPress={handleAdd} />}
+      {canWrite && !isEmpty && (
+        <FloatingButton accessibilityLabel="New report" onPress={handleAdd} />
+      )}
       {draftIdToDelete !== null && (
         <ConfirmSheet
           title="Delete this draft?"

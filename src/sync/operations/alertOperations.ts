@@ -19,7 +19,7 @@ export const alertOperations: OperationDefinitions<AlertPayloads> = {
     send: ({ alert, note }) => acknowledgeAlert(alert.id, { note }),
     getRecordQueryKey: ({ alert }) => getAlertQueryKey(alert.id),
     describe: ({ alert }) => ({
-      label: 'Alert acknowledgement',
+      label: 'Acknowledgement',
       details: joinDetails(alert.serialNo, getAlertTitle(alert)),
       icon: 'warning',
       tone: 'error',
