@@ -1,9 +1,8 @@
-import pdfmake, { type Content } from 'pdfmake';
+import type { Content } from 'pdfmake';
 import { ValidationError } from '../../http/problems.ts';
+import { renderDocument } from '../../pdf/renderer.ts';
+import { buildInlineText, DEFAULT_FONT } from '../../pdf/text.ts';
 import type { Device } from '../devices/schemas.ts';
-// Registers the fonts and the access policies with pdfmake.
-import '../reports/pdf/document.ts';
-import { buildInlineText, DEFAULT_FONT } from '../reports/pdf/text.ts';
 import { getLabelOrigin, type Paper, SHEET_LAYOUTS, type SheetLayout } from './layouts.ts';
 
 /** pdfmake holds every module of every code in memory. */
@@ -90,12 +89,11 @@ export function renderLabelSheet(
 ): Promise<Buffer> {
   devices.forEach(validatePayload);
   const layout = SHEET_LAYOUTS[paper];
-  const document = pdfmake.createPdf({
+  return renderDocument({
     info: { title: 'QR labels', author: companyName },
     pageSize: layout.page,
     pageMargins: 0,
     defaultStyle: { font: DEFAULT_FONT, lineHeight: 0.9 },
     content: devices.map((device, index) => buildLabel(device, index, companyName, layout)),
   });
-  return document.getBuffer();
 }

@@ -1,10 +1,11 @@
 import type { Content, CustomTableLayout, TableCell } from 'pdfmake';
+import { buildInlineText, splitIntoFontRuns } from '../../../pdf/text.ts';
 import type { ReportAnswers } from '../answers.ts';
 import type { ReportItem, ReportSection } from '../template-schemas.ts';
 import { REPORT_ITEMS } from '../template.ts';
 import { isFinding } from './findings.ts';
 import { COLORS, getColumnWidth, TONES } from './style.ts';
-import { buildInlineText, formatAnswer, splitIntoFontRuns } from './text.ts';
+import { formatAnswer } from './formats.ts';
 
 const NUMBER_WIDTH = 17;
 const LABEL_WIDTH = 140;

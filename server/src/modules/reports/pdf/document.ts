@@ -1,6 +1,6 @@
-import pLimit from 'p-limit';
-import pdfmake from 'pdfmake';
 import type { Content, TDocumentDefinitions } from 'pdfmake/interfaces.js';
+import { renderDocument } from '../../../pdf/renderer.ts';
+import { buildInlineText, DEFAULT_FONT } from '../../../pdf/text.ts';
 import { formatDate } from '../../../utils/dates.ts';
 import { buildTemplate } from '../template.ts';
 import { buildAnswerSection } from './answer-sections.ts';
@@ -8,18 +8,10 @@ import { buildHistoryCharts } from './chart.ts';
 import { buildSignOff } from './sign-off.ts';
 import { COLORS, COLUMN_GAP, CONTENT_WIDTH, PAGE_MARGIN, PAGE_WIDTH, STYLES } from './style.ts';
 import { buildEstimateNotes, buildSummary, buildVisitDetails } from './summary.ts';
-import { buildInlineText, DEFAULT_FONT, readFonts } from './text.ts';
 import type { PdfInput } from './types.ts';
 
 const SIDE_COLUMN_WIDTH = 90;
 const MAIN_COLUMN_WIDTH = CONTENT_WIDTH - COLUMN_GAP - SIDE_COLUMN_WIDTH;
-
-pdfmake.setFonts(readFonts());
-pdfmake.setLocalAccessPolicy(() => false);
-pdfmake.setUrlAccessPolicy(() => false);
-
-// Each document decodes the font tables into its own memory, so only one is rendered at a time.
-const runExclusively = pLimit(1);
 
 function buildTitle({ id, serviceCompanyName, submitDate }: PdfInput): Content {
   return {
@@ -99,5 +91,5 @@ function buildDocument(input: PdfInput): TDocumentDefinitions {
 }
 
 export function renderPdf(input: PdfInput): Promise<Buffer> {
-  return runExclusively(() => pdfmake.createPdf(buildDocument(input)).getBuffer());
+  return renderDocument(buildDocument(input));
 }

@@ -2,7 +2,7 @@ import type { ReportAnswers } from '../answers.ts';
 import { FINDING_OPTIONS } from '../options.ts';
 import type { ReportItem } from '../template-schemas.ts';
 import { OPERATION_ITEMS } from '../template.ts';
-import { formatAnswer, formatQuantity } from './text.ts';
+import { formatAnswer, formatQuantity } from './formats.ts';
 
 /** True for an adverse option, and for an operating measurement outside its typical range. */
 export function isFinding(item: ReportItem, answers: ReportAnswers): boolean {

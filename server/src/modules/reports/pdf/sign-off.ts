@@ -1,9 +1,9 @@
 import { line } from 'd3-shape';
 import type { Column, Content } from 'pdfmake/interfaces.js';
+import { buildInlineText } from '../../../pdf/text.ts';
 import { formatDate } from '../../../utils/dates.ts';
 import { type Signature, SIGNATURE_CANVAS } from '../schemas.ts';
 import { COLORS, getColumnWidth } from './style.ts';
-import { buildInlineText } from './text.ts';
 import type { PdfInput } from './types.ts';
 
 const SIGNATURE_WIDTH = 140;

@@ -1,4 +1,5 @@
 import type { Column, Content } from 'pdfmake/interfaces.js';
+import { buildInlineText } from '../../../pdf/text.ts';
 import { addDays, formatDate } from '../../../utils/dates.ts';
 import { getNumberAnswer, type ReportAnswers } from '../answers.ts';
 import {
@@ -11,7 +12,7 @@ import {
 import { REPORT_ITEMS } from '../template.ts';
 import { describeFinding, isFinding } from './findings.ts';
 import { COLORS, getColumnWidth, type Tone, TONES } from './style.ts';
-import { buildInlineText, formatAnswer, formatMoney, formatQuantity } from './text.ts';
+import { formatAnswer, formatMoney, formatQuantity } from './formats.ts';
 import type { PdfInput } from './types.ts';
 
 const CONDITION_TONES: Record<string, Tone> = {
