@@ -106,7 +106,7 @@ describe('devices', () => {
     await importFile('devices', ['serialNo,model,lat,lng', ...lines]);
 
     const { rows } = await context.pool.query(
-      `SELECT pg_relation_size('devices_unit_vector_idx') / count(*) AS bytes_per_device FROM devices`,
+      `SELECT pg_relation_size('devices_position_index') / count(*) AS bytes_per_device FROM devices`,
     );
     expect(rows[0].bytes_per_device).toBeLessThan(500);
   });

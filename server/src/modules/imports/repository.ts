@@ -74,17 +74,6 @@ async function updateRecords<TableName extends keyof Tables>(
   `.execute(database);
 }
 
-/**
- * Positions inserted in sorted order make the GiST index on `devices.unit_vector` split on nearly
- * every row: 100,000 devices then take minutes, and the index grows by a page per device.
- */
-function shuffleRecords<Item>(records: Item[]): Item[] {
-  return records
-    .map((record) => ({ record, rank: Math.random() }))
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ record }) => record);
-}
-
 /** Runs one statement per set of defined columns, so that the others take their defaults. */
 async function insertRecords(
   database: Database,
@@ -92,7 +81,7 @@ async function insertRecords(
   records: Record<string, unknown>[],
 ): Promise<void> {
   const groups = new Map<string, { columns: string[]; members: Record<string, unknown>[] }>();
-  for (const record of shuffleRecords(records)) {
+  for (const record of records) {
     const columns = Object.keys(record).filter((column) => record[column] !== undefined);
     const group = groups.get(columns.join()) ?? { columns, members: [] };
     group.members.push(record);

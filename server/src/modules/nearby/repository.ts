@@ -1,24 +1,15 @@
 import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/connection.ts';
-import { fetchPage, mapPage, type Page } from '../../database/pagination.ts';
+import { fetchPage, type Page } from '../../database/pagination.ts';
 import { getScope } from '../auth/permissions.ts';
 import { buildScopeFilter } from '../auth/scope.ts';
 import type { User } from '../users/schemas.ts';
+import { buildBoundingBox, buildDistanceKm } from './geometry.ts';
 import type { NearbyQuery } from './schemas.ts';
 
-const EARTH_RADIUS_KM = 6371.0088;
-// About 6 mm, so that rounding cannot put a device at the limit outside the bounding box.
-const BOUNDING_BOX_MARGIN = 1e-9;
+const DEVICE_POINT = sql`point(devices.lng, devices.lat)`;
 
 type DeviceDistance = { id: string; distanceKm: number };
-
-function convertToChordLength(distanceKm: number): number {
-  return 2 * Math.sin(distanceKm / EARTH_RADIUS_KM / 2);
-}
-
-function convertToDistanceKm(chordLength: number): number {
-  return 2 * EARTH_RADIUS_KM * Math.asin(chordLength / 2);
-}
 
 /** Lists the devices that `user` may see within the radius, by distance and then serial number. */
 export async function listDeviceDistances(
@@ -26,39 +17,38 @@ export async function listDeviceDistances(
   user: User,
   query: NearbyQuery,
 ): Promise<Page<DeviceDistance>> {
-  const origin = sql`build_unit_vector(${query.lat}, ${query.lng})`;
-  const chordLength = sql<number>`devices.unit_vector <-> ${origin}`;
   const positionedDevices = database
     .selectFrom('devices')
-    .select(['devices.id', 'devices.foldedSerialNo', chordLength.as('chordLength')])
-    .where(sql<SqlBool>`devices.unit_vector IS NOT NULL`)
+    .select(['devices.id', 'devices.foldedSerialNo', buildDistanceKm(query).as('distanceKm')])
+    .where('devices.lat', 'is not', null)
     .where(buildScopeFilter(user, 'nearby.read', 'devices.customerId'));
 
-  // The GiST index orders by distance alone, and a tie-breaker would sort the whole radius.
-  // So the index first shrinks the radius to the device that follows the first page.
-  // With scope `own` that scan would be slower, as it skips most of the devices that it reads.
-  let maxChordLength = convertToChordLength(query.radiusKm);
+  // The index orders by degrees, not kilometres. Still, no device of the first page is farther away
+  // than the farthest of any limit + 1 devices, so that distance bounds the rows to sort.
+  // With scope `own` this scan would be slower, as it skips most of the devices that it reads.
+  let radiusKm = query.radiusKm;
   if (query.cursor === undefined && getScope(user.roles, 'nearby.read') === 'all') {
-    const nextDevice = await positionedDevices
-      .orderBy('chordLength')
-      .offset(query.limit)
-      .limit(1)
-      .executeTakeFirst();
-    if (nextDevice) maxChordLength = Math.min(maxChordLength, nextDevice.chordLength);
+    const neighbours = await positionedDevices
+      .orderBy(sql`${DEVICE_POINT} <-> point(${query.lng}, ${query.lat})`)
+      .limit(query.limit + 1)
+      .execute();
+    const farthestKm = Math.max(...neighbours.map(({ distanceKm }) => distanceKm));
+    if (neighbours.length > query.limit) radiusKm = Math.min(radiusKm, farthestKm);
   }
 
-  const boundingBox = sql`cube_enlarge(${origin}, ${maxChordLength + BOUNDING_BOX_MARGIN}, 3)`;
-  const candidates = positionedDevices
-    .where(sql<SqlBool>`devices.unit_vector <@ ${boundingBox}`)
-    .where(chordLength, '<=', maxChordLength);
-  const page = await fetchPage(
-    database.selectFrom(candidates.as('candidates')).selectAll(),
+  const candidates = positionedDevices.where(
+    sql<SqlBool>`${DEVICE_POINT} <@ ${buildBoundingBox(query, radiusKm)}`,
+  );
+  return fetchPage(
+    database
+      .selectFrom(candidates.as('candidates'))
+      .selectAll()
+      .where('distanceKm', '<=', radiusKm),
     {
       direction: 'asc',
-      columns: ['chordLength', 'foldedSerialNo'],
-      getValues: (row) => [row.chordLength, row.foldedSerialNo],
+      columns: ['distanceKm', 'foldedSerialNo'],
+      getValues: (row) => [row.distanceKm, row.foldedSerialNo],
     },
     query,
   );
-  return mapPage(page, (row) => ({ id: row.id, distanceKm: convertToDistanceKm(row.chordLength) }));
 }
