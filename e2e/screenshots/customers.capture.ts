@@ -31,6 +31,11 @@ test('customer filters', async ({ page }) => {
   await page.getByRole('searchbox').fill('Zeppelin');
   await getVisibleText(page, 'No results').waitFor();
   await captureScreen(page, 'customer-list-no-results');
+
+  await goOffline(page);
+  await page.getByRole('searchbox').fill('acme');
+  await getVisibleText(page, /^Stale/).waitFor();
+  await captureScreen(page, 'customer-list-offline-search');
 });
 
 test('customer detail', async ({ page }) => {

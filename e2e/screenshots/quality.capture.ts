@@ -49,6 +49,16 @@ test('quality complete stage', async ({ page }) => {
   await captureScreen(page, 'quality-stage-reopen');
 });
 
+test('quality complete file', async ({ page }) => {
+  await openDemo(page, 'inspector', 'quality-files');
+  await page.getByRole('radio', { name: 'Complete' }).click();
+  await waitUntilLoaded(page);
+  await captureScreen(page, 'quality-list-complete');
+
+  await pressButton(page, /^AC-/);
+  await captureScreen(page, 'quality-file-complete');
+});
+
 test('quality registration', async ({ page }) => {
   await openDemo(page, 'inspector', 'quality-files/scan');
   await scanCode(page, NEW_MACHINE.qrCode);

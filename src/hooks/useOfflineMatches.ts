@@ -9,6 +9,8 @@ type CachedList<Item> = { data: Page<Item> | undefined; dataUpdatedAt: number };
 
 type Options<Item> = {
   cachedList: CachedList<Item>;
+  /** True if the server's search also covers records that `cachedList` never holds. */
+  isSubset?: boolean;
   searchText?: string;
   /** The phone's equivalent of the server's search and filters. */
   isMatch: (item: Item) => boolean;
@@ -28,7 +30,7 @@ export function useCachedList<Item>(queryKey: QueryKey): CachedList<Item> {
 /** Returns `list`, or the matching rows of `cachedList` while the server cannot filter it. */
 export function useOfflineMatches<Item>(
   list: PagedResource<Item>,
-  { cachedList, searchText = '', isMatch }: Options<Item>,
+  { cachedList, isSubset = false, searchText = '', isMatch }: Options<Item>,
 ): PagedResource<Item> {
   const isOffline = useConnectivityStore((state) => state.isOffline);
   const isUnreachable = list.error === null ? isOffline : !isRejection(list.error);
@@ -37,7 +39,8 @@ export function useOfflineMatches<Item>(
   if (!isUnreachable || !needsMatches || !cachedList.data) return list;
 
   const matches = cachedList.data.items.filter(isMatch);
-  // An incomplete list cannot show that there are no results.
-  if (matches.length === 0 && cachedList.data.nextCursor !== null) return list;
+  const isComplete = !isSubset && cachedList.data.nextCursor === null;
+  // Only a complete list can show that there are no results.
+  if (matches.length === 0 && !isComplete) return list;
   return { ...list, data: matches, staleSince: cachedList.dataUpdatedAt, hasMore: false };
 }

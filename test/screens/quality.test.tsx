@@ -32,6 +32,12 @@ function buildFile(photographedComponents = [], processOverrides = {}) {
   };
 }
 
+function buildCompleteFile() {
+  const file = buildFile();
+  const stages = file.stages.map((stage) => ({ ...stage, ...COMPLETION }));
+  return { ...file, status: 'complete', stages };
+}
+
 function openFile(file, roles = ['inspector']) {
   return launchApp({ path: FILE_PATH, roles, records: { qualityFiles: [file] } });
 }
@@ -240,6 +246,33 @@ describe('offline', () => {
     await waitFor(() =>
       expect(app.server.records.qualityFiles).toMatchObject([{ serialNo: 'AC-8', stages }]),
     );
+  });
+});
+
+describe('an inspector', () => {
+  it('resumes a file in progress from Home', async () => {
+    await launchApp({ roles: ['inspector'], records: { qualityFiles: [buildFile(['Air end'])] } });
+
+    await pressButton(/^AC-7/);
+
+    expect(await screen.findByText('Next: Main motor')).toBeOnTheScreen();
+  });
+
+  it('finds a complete file by a search among the files in progress', async () => {
+    const records = { qualityFiles: [buildCompleteFile()] };
+    await launchApp({ path: 'quality-files', roles: ['inspector'], records });
+
+    await enterText('Serial number or company', 'ac-7');
+
+    expect(await screen.findByText('AC-7')).toBeOnTheScreen();
+  });
+
+  it('scans the next machine from a complete file', async () => {
+    await openFile(buildCompleteFile());
+
+    await pressButton('Scan next');
+
+    expect(await screen.findByTestId('scanner-preview')).toBeOnTheScreen();
   });
 });
 

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { Modal, StyleSheet } from 'react-native';
-import {
-  type OptionKind,
-  useCommissioningOptions,
-} from '../../hooks/commissioning/useCommissioning';
+import { useCommissioningOptions } from '../../hooks/commissioning/useCommissioning';
 import { useSearch } from '../../hooks/useSearch';
+import type { OptionKind } from '../../services/commissioningService';
 import { spacing } from '../../theme';
 import type { CommissioningOption } from '../../types/api';
 import type { IconName } from '../../types/presentation';

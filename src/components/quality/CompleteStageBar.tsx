@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useStageActions } from '../../hooks/quality/useStageActions';
+import type { RootNavigation } from '../../navigation/types';
 import type { FileView, StageView } from '../../sync/qualityFileView';
 import type { QualityStageName } from '../../types/api';
 import { Button } from '../controls/Button';
@@ -10,6 +12,7 @@ import { ConfirmSheet } from '../layout/ConfirmSheet';
 type Props = { file: FileView; stage: StageView; onSelectStage: (stage: QualityStageName) => void };
 
 export function CompleteStageBar({ file, stage, onSelectStage }: Props): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
   const { reopenStage } = useStageActions(file, stage);
   const [isConfirming, setIsConfirming] = useState(false);
   const openStage = file.stages.find(({ status }) => status === 'open');
@@ -23,12 +26,14 @@ export function CompleteStageBar({ file, stage, onSelectStage }: Props): ReactEl
           variant="secondary"
           onPress={() => setIsConfirming(true)}
         />
-        {openStage && (
+        {openStage ? (
           <Button
             label="Next stage"
             trailingIcon="arrow-forward"
             onPress={() => onSelectStage(openStage.stage)}
           />
+        ) : (
+          <Button label="Scan next" icon="scan" onPress={() => navigation.replace('QualityScan')} />
         )}
       </ButtonRow>
       {isConfirming && (

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { useDeviceLookup } from '../../hooks/devices/useDeviceLookup';
 import { useCreateQualityFile } from '../../hooks/quality/useCreateQualityFile';
+import { useKnownDevices } from '../../hooks/quality/useKnownDevices';
 import { useResource } from '../../hooks/useResource';
 import { qualityChecklistQuery } from '../../sync/reference/qualityReference';
 import { Button } from '../controls/Button';
@@ -17,7 +18,9 @@ export function FileCreation({ qrCode }: Props): ReactElement {
   const navigation = useNavigation();
   const checklist = useResource(qualityChecklistQuery);
   const lookup = useDeviceLookup({ qrCode });
-  const device = lookup?.outcome === 'found' ? lookup.device : undefined;
+  // The device index answers at once, while the lookup waits for its timeout on a weak signal.
+  const indexedDevice = useKnownDevices().findDevice({ qrCode });
+  const device = indexedDevice ?? (lookup?.outcome === 'found' ? lookup.device : undefined);
   const { mutate: createFile, error } = useMutation({
     mutationFn: useCreateQualityFile({ isRegistration: false }),
   });

@@ -5,6 +5,7 @@ import { type NoteDraft, useNoteDraft } from '../../stores/qualityNoteDraftStore
 import type { FileView, StageView } from '../../sync/qualityFileView';
 import { colors } from '../../theme';
 import { QUALITY_STAGES } from '../../utils/qualityStages';
+import { buildTextSchema } from '../../utils/textSchema';
 import { Button } from '../controls/Button';
 import { AppText } from '../display/AppText';
 import { Card } from '../display/Card';
@@ -17,9 +18,7 @@ import { BottomSheet } from '../layout/BottomSheet';
 
 const MAX_NOTE_LENGTH = 4000;
 
-const schema = Yup.object({
-  note: Yup.string().max(MAX_NOTE_LENGTH, 'Keep the note to 4,000 characters'),
-});
+const schema = Yup.object({ note: buildTextSchema(MAX_NOTE_LENGTH) });
 
 type Props = { file: FileView; stage: StageView; isEditable: boolean };
 

@@ -4,6 +4,8 @@ import { fetchDevices } from '../../services/deviceService';
 import { fetchNearbyDevices } from '../../services/nearbyService';
 import type { Device, Page } from '../../types/api';
 import { getDistanceKm, hasPosition, type Position } from '../../utils/geography';
+import { containsAllWords } from '../../utils/wordSearch';
+import { useCachedList, useOfflineMatches } from '../useOfflineMatches';
 import { type PagedResource, usePagedResource } from '../useResource';
 
 const PAGE_SIZE = 100;
@@ -58,12 +60,19 @@ export function useNearbyDevices({
       : fetchDevices({ ...pageQuery, q: searchText });
   }
 
-  const devices = usePagedResource({
+  const list = usePagedResource({
     queryKey: searchText === '' ? [...RADIUS_QUERY_KEY, radiusKm] : SEARCH_QUERY_KEY,
     searchText,
     fetchPage,
     enabled: isEnabled,
     refetchInterval: REFRESH_INTERVAL_MS,
+  });
+  const devices = useOfflineMatches(list, {
+    cachedList: useCachedList<Device>([...RADIUS_QUERY_KEY, radiusKm]),
+    isSubset: true,
+    searchText,
+    isMatch: ({ serialNo, companyName }) =>
+      containsAllWords([serialNo, companyName ?? ''], searchText),
   });
   useRefetchOnMove(position);
 

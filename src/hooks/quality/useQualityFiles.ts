@@ -18,10 +18,12 @@ import {
 } from '../../sync/qualityFileView';
 import { qualityChecklistQuery } from '../../sync/reference/qualityReference';
 import type { ApiQuery, Page, QualityFile, QualityFileStatus } from '../../types/api';
-import { foldText } from '../../utils/text';
+import { containsAllWords } from '../../utils/wordSearch';
 import { useQueueState } from '../queue/useQueue';
+import { useCachedList, useOfflineMatches } from '../useOfflineMatches';
 import { type PagedResource, type Resource, usePagedResource, useResource } from '../useResource';
 
+const LIST_QUERY_KEY = ['qualityFiles', 'list'];
 const PAGE_SIZE = 20;
 const REFRESH_INTERVAL_MS = 30_000;
 
@@ -98,25 +100,35 @@ function useUnsentFiles(): FileView[] {
   return qrCodes.flatMap((qrCode, index) => buildView(qrCode, serverFiles[index]?.data) ?? []);
 }
 
+/** Lists the matches of `searchText` in either status, or else the files of `selectedStatus`. */
 export function useQualityFiles(
-  status: QualityFileStatus,
+  selectedStatus: QualityFileStatus,
   searchText: string,
 ): PagedResource<FileView> {
   const queryClient = useQueryClient();
   const buildView = useFileViewBuilder();
-  const files = usePagedResource({
-    queryKey: ['qualityFiles', 'list', status],
+  const status = searchText === '' ? selectedStatus : undefined;
+  const isMatch = (file: Pick<FileView, 'serialNo' | 'status'>): boolean =>
+    status ? file.status === status : containsAllWords([file.serialNo], searchText);
+
+  const list = usePagedResource({
+    queryKey: [...LIST_QUERY_KEY, status],
     searchText,
     fetchPage: (cursor) =>
       fetchAndCacheFiles(queryClient, { status, q: searchText, cursor, limit: PAGE_SIZE }),
   });
+  const files = useOfflineMatches(list, {
+    cachedList: useCachedList<QualityFile>([...LIST_QUERY_KEY, selectedStatus]),
+    isSubset: true,
+    searchText,
+    isMatch,
+  });
 
-  const unsentFiles = useUnsentFiles().filter(({ serialNo }) =>
-    foldText(serialNo).includes(foldText(searchText)),
-  );
+  const unsentFiles = useUnsentFiles().filter(isMatch);
   const otherFiles = (files.data ?? [])
     .filter((file) => !unsentFiles.some(({ qrCode }) => qrCode === file.qrCode))
-    .flatMap((file) => buildView(file.qrCode, file) ?? []);
-  const items = [...unsentFiles, ...otherFiles].filter((file) => file.status === status);
+    .flatMap((file) => buildView(file.qrCode, file) ?? [])
+    .filter((file) => status === undefined || file.status === status);
+  const items = [...unsentFiles, ...otherFiles];
   return { ...files, data: files.data === undefined && items.length === 0 ? undefined : items };
 }

@@ -45,12 +45,14 @@ export function QualityFileListScreen({
       >
         <QueueBanner />
         <SearchField search={search} placeholder="Serial number or company" />
-        <SegmentedControl
-          accessibilityLabel="File status"
-          options={listOptions(QUALITY_FILE_STATUSES)}
-          value={status}
-          onChange={setStatus}
-        />
+        {search.query === '' && (
+          <SegmentedControl
+            accessibilityLabel="File status"
+            options={listOptions(QUALITY_FILE_STATUSES)}
+            value={status}
+            onChange={setStatus}
+          />
+        )}
       </LargeTitleHeader>
       <ResourceList
         resource={files}
