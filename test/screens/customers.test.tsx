@@ -50,7 +50,7 @@ describe('the customer list', () => {
   it.each(['harbor', '0512-5550 2000'])('finds a customer by "%s" offline', async (searchText) => {
     const match = buildCustomer({ companyName: 'Harbor Foods', contactPhone: '+86 512 5550 2000' });
     const app = await openList([buildCustomer(), match]);
-    await app.waitForReferenceData('customerIndex');
+    await screen.findByText('Acme Metal');
     app.server.isOffline = true;
 
     await enterText('Company or phone', searchText);
@@ -61,7 +61,7 @@ describe('the customer list', () => {
 
   it('drops a customer from Follow-up due while the follow-up is unsent', async () => {
     const app = await openList([buildCustomer({ nextActionDate: getDateFromToday(0) })]);
-    await app.waitForReferenceData('customerIndex');
+    await screen.findByText('Acme Metal');
     app.server.isOffline = true;
     await selectOption('Follow-up due');
     await pressButton(/^Acme Metal/);
@@ -103,6 +103,17 @@ describe('customer detail', () => {
     await openCustomer(customer, { devices: [device] });
 
     expect(await screen.findByText('Due in 10 days')).toBeOnTheScreen();
+  });
+
+  it('lists the devices from the device index offline', async () => {
+    const device = buildDevice({ companyName: 'Acme Metal' });
+    const app = await openList([buildCustomer()], { devices: [device] });
+    await app.waitForReferenceData('deviceIndex');
+    app.server.isOffline = true;
+
+    await pressButton(/^Acme Metal/);
+
+    expect(await screen.findByText(device.serialNo)).toBeOnTheScreen();
   });
 
   it("opens the customer's service orders", async () => {

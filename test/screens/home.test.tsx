@@ -46,7 +46,6 @@ it('removes a due follow-up that was handled offline', async () => {
   const followUps = [buildFollowUp(customer, { nextDate: customer.nextActionDate })];
   const app = await launchApp({ roles: ['sales'], records: { customers: [customer], followUps } });
   await screen.findByText('1 follow-up due');
-  await app.waitForReferenceData('customerIndex');
   app.server.isOffline = true;
 
   await pressButton(/^Acme Metal/);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Device } from '../../types/api';
+import type { Device, DeviceSummary } from '../../types/api';
 import { formatDate } from '../../utils/dates';
 import { CONNECTION_STATUSES, getConnectionStatus } from '../../utils/deviceStatus';
 import { Touchable } from '../controls/Touchable';
@@ -9,19 +9,21 @@ import { CardHeader } from '../display/CardHeader';
 import { StatusChip } from '../display/StatusChip';
 import { Column, Row } from '../layout/Flex';
 
-type Props = { device: Device; onPress: () => void };
+type Props = { device: Device | DeviceSummary; onPress: () => void };
 
+/** A DeviceSummary from the offline index has no connection status. */
 export function CustomerDeviceRow({ device, onPress }: Props): ReactElement {
   const dueDate = device.nextMaintenanceAt;
+  const connection = 'online' in device ? getConnectionStatus(device) : null;
   return (
     <Touchable onPress={onPress}>
       <Column>
         <CardHeader
           icon="speedometer"
-          tone={device.online ? 'info' : 'neutral'}
+          tone={connection === 'online' ? 'info' : 'neutral'}
           title={device.serialNo}
           subtitle={device.model}
-          accessory={<StatusChip {...CONNECTION_STATUSES[getConnectionStatus(device)]} />}
+          accessory={connection && <StatusChip {...CONNECTION_STATUSES[connection]} />}
         />
         <Row isSpread isWrapping>
           <AppText>

@@ -1,11 +1,12 @@
 import { Fragment, type ReactElement, useState } from 'react';
 import type { PagedResource } from '../../hooks/useResource';
 import { colors } from '../../theme';
+import { describeError } from '../../utils/errorMessages';
 import { Button } from '../controls/Button';
 import { AppText } from '../display/AppText';
+import { Banner } from '../display/Banner';
 import { Card } from '../display/Card';
 import { Divider } from '../display/Divider';
-import { ErrorBanner } from '../states/ErrorBanner';
 import { Skeleton, SkeletonBlock } from '../states/Skeleton';
 
 const ROW_COUNT_INCREMENT = 20;
@@ -58,15 +59,13 @@ export function ExpandableSection<Item extends { id: string }>({
         </Fragment>
       ))}
       {hasVisibleError && (
-        <>
-          <ErrorBanner error={error} />
-          <Button
-            label="Retry"
-            variant="secondary"
-            isCompact
-            onPress={() => void resource.refetch()}
-          />
-        </>
+        <Banner
+          icon="refresh"
+          tone="neutral"
+          title={`Couldn't load the ${title.toLowerCase()}`}
+          message={`${describeError(error)} Tap to retry.`}
+          onPress={() => void resource.refetch()}
+        />
       )}
       {(items.length > rowCount || hasMore) && (
         <Button

@@ -4,10 +4,12 @@ import { type ReactElement, useState } from 'react';
 import * as Yup from 'yup';
 import { useCreateFiling } from '../../hooks/filings/useFilings';
 import { hasProblemCode } from '../../services/apiError';
+import { useConnectivityStore } from '../../stores/connectivityStore';
 import { FILING_DRAFT_ID, useFilingDraftStore } from '../../stores/filingDraftStore';
 import type { Filing, NewFiling } from '../../types/api';
 import { isPhoneNumber } from '../../utils/phone';
 import { buildTextSchema } from '../../utils/textSchema';
+import { Banner } from '../display/Banner';
 import { DiscardGuard } from '../forms/DiscardGuard';
 import { Form } from '../forms/Form';
 import { FormBody } from '../forms/FormBody';
@@ -37,6 +39,7 @@ type Props = { onFiled: (filing: Filing) => void };
 export function FilingForm({ onFiled }: Props): ReactElement {
   const createFiling = useCreateFiling();
   const { drafts, isLoaded, hasWriteError, saveDraft, deleteDraft } = useFilingDraftStore();
+  const isOffline = useConnectivityStore((state) => state.isOffline);
   const [emptyFiling] = useState(buildEmptyFiling);
 
   async function handleSubmit(
@@ -67,6 +70,14 @@ export function FilingForm({ onFiled }: Props): ReactElement {
       onSubmit={handleSubmit}
     >
       <FormBody>
+        {isOffline && (
+          <Banner
+            icon="cloud-offline"
+            tone="neutral"
+            title="Submitting needs a connection"
+            message="What you type stays on this phone until then."
+          />
+        )}
         <FilingFields />
       </FormBody>
       <BottomBar>

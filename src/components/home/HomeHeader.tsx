@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentUser, usePermission } from '../../context/AccountContext';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useNow } from '../../hooks/useNow';
 import { brandGradient, colors, radii, spacing } from '../../theme';
 import type { HomeSummary } from '../../types/api';
@@ -28,6 +29,7 @@ export function HomeHeader({ summary }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const user = useCurrentUser();
   const canReadDevices = usePermission('devices.read');
+  const isNarrowScreen = useIsNarrowScreen();
   const now = useNow();
   const unreadCount = summary?.unreadNotificationCount ?? 0;
 
@@ -47,7 +49,11 @@ export function HomeHeader({ summary }: Props): ReactElement {
             <AppText variant="caption" color={colors.textInverse} numberOfLines={1}>
               {getGreeting(now)}
             </AppText>
-            <AppText variant="section" color={colors.textInverse} numberOfLines={1}>
+            <AppText
+              variant={isNarrowScreen ? 'row' : 'section'}
+              color={colors.textInverse}
+              numberOfLines={1}
+            >
               {user.name}
             </AppText>
           </View>

@@ -29,6 +29,8 @@ export function OpenStageBar({
   const [blockedPhotoCount, setBlockedPhotoCount] = useState<number | null>(null);
   const missingComponents = listMissingComponents(stage);
   const [nextComponent] = missingComponents;
+  const isBlocked = nextComponent !== undefined && blockedPhotoCount === stage.photos.length;
+  const offersNextPhoto = nextComponent !== undefined && !isBlocked;
 
   function handleComplete(): void {
     if (nextComponent === undefined) return completion.mutate();
@@ -36,35 +38,28 @@ export function OpenStageBar({
     onBlocked(nextComponent);
   }
 
-  function renderNextStep(): ReactElement | null {
-    if (nextComponent === undefined) return null;
-    if (blockedPhotoCount === stage.photos.length) {
-      return (
-        <FieldMessage tone="error" message={`Add a photo of: ${missingComponents.join(', ')}`} />
-      );
-    }
-    return (
-      <Button
-        label={`Next: ${nextComponent}`}
-        icon="camera"
-        variant="secondary"
-        isCompact
-        isBusy={isSavingPhoto}
-        onPress={() => onTakePhoto(nextComponent)}
-      />
-    );
-  }
-
   return (
     <BottomBar>
       <ErrorBanner error={completion.error} />
-      {renderNextStep()}
+      {isBlocked && (
+        <FieldMessage tone="error" message={`Add a photo of: ${missingComponents.join(', ')}`} />
+      )}
       <Button
         label="Complete stage"
+        variant={offersNextPhoto ? 'secondary' : 'primary'}
+        isCompact={offersNextPhoto}
         isBusy={completion.isPending}
         isDisabled={isSavingPhoto}
         onPress={handleComplete}
       />
+      {offersNextPhoto && (
+        <Button
+          label={`Next: ${nextComponent}`}
+          icon="camera"
+          isBusy={isSavingPhoto}
+          onPress={() => onTakePhoto(nextComponent)}
+        />
+      )}
     </BottomBar>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { FileView, StageView } from '../../sync/qualityFileView';
 import { colors, tones } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
@@ -39,10 +40,11 @@ function StageProgress({ stage }: { stage: StageView }): ReactElement {
 }
 
 export function QualityFileCard({ file, onPress }: Props): ReactElement {
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Card onPress={onPress}>
       <CardHeader
-        icon="ribbon"
+        icon={isNarrowScreen ? undefined : 'ribbon'}
         tone={file.status === 'complete' ? 'success' : 'violet'}
         title={file.serialNo}
         subtitle={joinDetails(file.model, formatDateTime(file.updatedAt))}

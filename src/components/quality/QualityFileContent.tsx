@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { usePermission } from '../../context/AccountContext';
 import { useQualityCapture } from '../../hooks/quality/useQualityCapture';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { Resource } from '../../hooks/useResource';
 import { isRejection } from '../../services/apiError';
 import type { FileView } from '../../sync/qualityFileView';
 import type { QualityStageName } from '../../types/api';
-import { describeStageProgress } from '../../utils/qualityStages';
+import { describeStageProgress, QUALITY_STAGES } from '../../utils/qualityStages';
 import { joinDetails } from '../../utils/text';
 import { SegmentedControl } from '../controls/SegmentedControl';
 import { Banner } from '../display/Banner';
@@ -31,6 +32,7 @@ export function QualityFileContent({
   onSelectStage,
 }: Props): ReactElement {
   const canWrite = usePermission('quality.write');
+  const isNarrowScreen = useIsNarrowScreen();
   const capture = useQualityCapture(file);
   const [initialIndex] = useState(
     Math.max(
@@ -43,6 +45,15 @@ export function QualityFileContent({
   const rejectedEntry = file.entries.find(({ rejection }) => rejection);
   const isLocalOnly =
     !resource.isDownloaded && resource.error !== null && !isRejection(resource.error);
+
+  // Three counts do not fit on one line of a narrow screen.
+  const stageOptions = file.stages.map((option) => ({
+    value: option.stage,
+    label:
+      isNarrowScreen && option !== stage
+        ? QUALITY_STAGES[option.stage].label
+        : describeStageProgress(option),
+  }));
 
   const notices = (
     <>
@@ -68,10 +79,7 @@ export function QualityFileContent({
       >
         <SegmentedControl
           accessibilityLabel="Stage"
-          options={file.stages.map((option) => ({
-            value: option.stage,
-            label: describeStageProgress(option),
-          }))}
+          options={stageOptions}
           value={stage?.stage}
           onChange={onSelectStage}
         />

@@ -10,9 +10,9 @@ import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { ResourceContent } from '../../components/states/ResourceContent';
+import { useCustomerDevices } from '../../hooks/customers/useCustomerDevices';
 import { useCustomer } from '../../hooks/customers/useCustomers';
 import { useFollowUps } from '../../hooks/customers/useFollowUps';
-import { useDevices } from '../../hooks/devices/useDevices';
 import type { ScreenProps } from '../../navigation/types';
 import { colors } from '../../theme';
 
@@ -23,7 +23,7 @@ export function CustomerDetailScreen({
   const { customerId } = route.params;
   const customer = useCustomer(customerId);
   const followUps = useFollowUps(customerId);
-  const devices = useDevices({ customerId });
+  const devices = useCustomerDevices(customerId, customer.data?.companyName);
 
   function handleRefresh(): Promise<unknown> {
     return Promise.all([customer.refetch(), followUps.refetch(), devices.refetch()]);

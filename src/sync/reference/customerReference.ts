@@ -1,10 +1,14 @@
 import { type QueryClient, queryOptions } from '@tanstack/react-query';
 import { fetchCustomerIndex } from '../../services/customerService';
-import { REFERENCE_KEY } from '../cache/queryCache';
+
+const STALE_TIME_MS = 5 * 60_000;
 
 export const customerIndexQuery = queryOptions({
-  queryKey: [REFERENCE_KEY, 'customerIndex'],
+  // Not under REFERENCE_KEY, so that a follow-up or a favourite invalidates it like any list.
+  queryKey: ['customers', 'index'],
   queryFn: fetchCustomerIndex,
+  gcTime: Infinity,
+  staleTime: STALE_TIME_MS,
 });
 
 export function prefetchCustomerReference(queryClient: QueryClient): Promise<void> {
