@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getDateFromToday } from '../../dev/demo/sequences';
-import { buildDevice } from '../support/records';
+import { buildAlert, buildDevice } from '../support/records';
 import { buildCustomer, buildFollowUp } from '../support/salesRecords';
 import { waitForStoredText } from '../support/storage';
 import { enterText, launchApp, pressButton, waitForTextRemoval } from '../support/testApp';
@@ -57,6 +57,21 @@ it('removes a due follow-up that was handled offline', async () => {
 
   expect(await screen.findByText('Contacts, follow-ups')).toBeOnTheScreen();
   expect(screen.queryByText('Acme Metal')).toBeNull();
+});
+
+it('does not count an alert that was acknowledged offline', async () => {
+  const app = await launchApp({ records: { alerts: [buildAlert(buildDevice())] } });
+  await screen.findByText('1 open');
+  await pressButton(/^Alerts/);
+  await pressButton('Acknowledge');
+  app.server.isOffline = true;
+
+  await enterText('Note', 'Cleaned the cooler');
+  await pressButton('Acknowledge');
+  await screen.findByText('No alerts');
+  await pressButton('Go back');
+
+  expect(await screen.findByText('Faults and reminders')).toBeOnTheScreen();
 });
 
 it('hides a module after the server answers 403 for it', async () => {

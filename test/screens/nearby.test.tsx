@@ -63,6 +63,19 @@ it('offers a wider radius when nothing is near', async () => {
   expect(await screen.findByText('11.1 km away')).toBeOnTheScreen();
 });
 
+it('narrows the radius offline', async () => {
+  const app = await openNearby([
+    buildDeviceAt(0, { serialNo: 'A' }),
+    buildDeviceAt(0.03, { serialNo: 'B' }),
+  ]);
+  await screen.findByText('2 compressors');
+  app.server.isOffline = true;
+
+  await selectOption('1 km');
+
+  expect(await listPinLabels()).toEqual(['Pin: A, online']);
+});
+
 it("hands a pin's position to the maps app", async () => {
   const app = await openNearby([buildDeviceAt(-0.01)]);
 

@@ -30,6 +30,25 @@ describe('notification list', () => {
     expect(screen.queryByText('Planned downtime')).toBeNull();
   });
 
+  it('filters by category offline', async () => {
+    const app = await openList([buildNotification({ category: 'campaign', title: 'Trade-in' })]);
+    await screen.findByText('Trade-in');
+    app.server.isOffline = true;
+
+    await selectOption('Campaigns 1');
+
+    await screen.findByText(/^Stale/);
+    expect(screen.getByText('Trade-in')).toBeOnTheScreen();
+  });
+
+  it('omits the categories that an inspector never receives', async () => {
+    await openList([], { roles: ['inspector'] });
+
+    await screen.findByRole('radio', { name: 'System' });
+
+    expect(screen.queryByRole('radio', { name: /Alerts|Filings/ })).toBeNull();
+  });
+
   it('marks an opened notification as read', async () => {
     await openList([buildNotification()]);
 

@@ -1,6 +1,6 @@
 import { useField } from 'formik';
 import { type ReactElement, useState } from 'react';
-import type { OptionKind } from '../../services/commissioningService';
+import type { OptionKind } from '../../hooks/commissioning/useCommissioning';
 import type { CommissioningOption } from '../../types/api';
 import { PickerField } from '../forms/PickerField';
 import { OPTION_KINDS, OptionPicker } from './OptionPicker';

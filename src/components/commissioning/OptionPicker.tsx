@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
-import { Modal, StyleSheet } from 'react-native';
-import { useCommissioningOptions } from '../../hooks/commissioning/useCommissioning';
+import { StyleSheet } from 'react-native';
+import {
+  type OptionKind,
+  useCommissioningOptions,
+} from '../../hooks/commissioning/useCommissioning';
 import { useSearch } from '../../hooks/useSearch';
-import type { OptionKind } from '../../services/commissioningService';
 import { spacing } from '../../theme';
 import type { CommissioningOption } from '../../types/api';
 import type { IconName } from '../../types/presentation';
 import { SearchField } from '../controls/SearchField';
 import { Card } from '../display/Card';
 import { CardHeader } from '../display/CardHeader';
+import { AppModal } from '../layout/AppModal';
 import { LargeTitleHeader } from '../layout/LargeTitleHeader';
 import { Screen } from '../layout/Screen';
 import { ResourceList } from '../states/ResourceList';
@@ -30,13 +33,7 @@ export function OptionPicker({ kind, onSelect, onClose }: Props): ReactElement {
   const { title, icon } = OPTION_KINDS[kind];
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="slide"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <AppModal accessibilityLabel={title} onClose={onClose}>
       <Screen>
         <LargeTitleHeader title={title} staleSince={options.staleSince} onBack={onClose}>
           <SearchField search={search} placeholder="Search by name" />
@@ -57,7 +54,7 @@ export function OptionPicker({ kind, onSelect, onClose }: Props): ReactElement {
           }}
         />
       </Screen>
-    </Modal>
+    </AppModal>
   );
 }
 

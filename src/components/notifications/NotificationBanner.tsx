@@ -1,6 +1,7 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEntryAnimation } from '../../hooks/useEntryAnimation';
 import { colors, radii, shadows, spacing } from '../../theme';
 import { notificationSizes } from '../../theme/monitoring';
 import type { Notification } from '../../types/api';
@@ -27,16 +28,13 @@ export function NotificationBanner({
   onDismiss,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const [translateY] = useState(() => new Animated.Value(-notificationSizes.bannerSlide));
+  const translateY = useEntryAnimation(-notificationSizes.bannerSlide, 0);
   const { title, body, category } = notification;
   const { icon, tone } = NOTIFICATION_CATEGORIES[category];
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
-    const animation = Animated.spring(translateY, { toValue: 0, useNativeDriver: true });
-    animation.start();
-    return () => animation.stop();
-  }, [title, translateY]);
+  }, [title]);
 
   return (
     <Animated.View

@@ -11,6 +11,8 @@ import type { LocationFailure } from '../nearby/useUserLocation';
 import { type PagedResource, usePagedResource } from '../useResource';
 import { useServerMutation } from '../useServerMutation';
 
+export type { OptionKind };
+
 type FixResult = { fix: PositionFix; failure?: never } | { fix?: never; failure: LocationFailure };
 
 export function useCommissioningOptions(

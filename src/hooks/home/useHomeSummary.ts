@@ -28,12 +28,24 @@ function removeReminders(summary: HomeSummary, customerIds: string[]): HomeSumma
   return { ...summary, dueFollowUps, dueFollowUpCount };
 }
 
+function subtractOpenAlerts(summary: HomeSummary, acknowledgedCount: number): HomeSummary {
+  const open = Math.max(summary.alertCounts.open - acknowledgedCount, 0);
+  return { ...summary, alertCounts: { ...summary.alertCounts, open } };
+}
+
+/** Returns the counts as they will be once the user's unsent work is sent. */
 export function useHomeSummary(): Resource<HomeSummary> {
   const clearedCustomerIds = useClearedCustomerIds();
+  const acknowledgements = useQueueEntries('acknowledgeAlert').filter(
+    ({ rejection }) => !rejection,
+  );
   const summary = useResource({
     queryKey: ['home'],
     queryFn: fetchHomeSummary,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
-  return { ...summary, data: summary.data && removeReminders(summary.data, clearedCustomerIds) };
+  if (summary.data === undefined) return summary;
+
+  const data = removeReminders(summary.data, clearedCustomerIds);
+  return { ...summary, data: subtractOpenAlerts(data, acknowledgements.length) };
 }

@@ -8,6 +8,8 @@ import { containsAllWords } from '../../utils/wordSearch';
 import { useCachedList, useOfflineMatches } from '../useOfflineMatches';
 import { type PagedResource, usePagedResource } from '../useResource';
 
+export const DEFAULT_RADIUS_KM = 5;
+
 const PAGE_SIZE = 100;
 const REFRESH_INTERVAL_MS = 30_000;
 const REFETCH_DISTANCE_KM = 0.05;
@@ -60,6 +62,12 @@ export function useNearbyDevices({
       : fetchDevices({ ...pageQuery, q: searchText });
   }
 
+  function isMatch(device: Device): boolean {
+    if (searchText !== '')
+      return containsAllWords([device.serialNo, device.companyName ?? ''], searchText);
+    return position !== null && hasPosition(device) && getDistanceKm(position, device) <= radiusKm;
+  }
+
   const list = usePagedResource({
     queryKey: searchText === '' ? [...RADIUS_QUERY_KEY, radiusKm] : SEARCH_QUERY_KEY,
     searchText,
@@ -67,12 +75,13 @@ export function useNearbyDevices({
     enabled: isEnabled,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
+  // The screen opens on the default radius, whose result includes that of any smaller one.
+  const cachedRadiusKm = Math.max(radiusKm, DEFAULT_RADIUS_KM);
   const devices = useOfflineMatches(list, {
-    cachedList: useCachedList<Device>([...RADIUS_QUERY_KEY, radiusKm]),
+    cachedList: useCachedList<Device>([...RADIUS_QUERY_KEY, cachedRadiusKm]),
     isSubset: true,
     searchText,
-    isMatch: ({ serialNo, companyName }) =>
-      containsAllWords([serialNo, companyName ?? ''], searchText),
+    isMatch,
   });
   useRefetchOnMove(position);
 

@@ -12,13 +12,16 @@ import { StaleChip } from '../../components/states/StaleChip';
 import { usePlatform } from '../../context/RuntimeContext';
 import { useMapCamera } from '../../hooks/nearby/useMapCamera';
 import { useMapSelection } from '../../hooks/nearby/useMapSelection';
-import { type NearbyItem, useNearbyDevices } from '../../hooks/nearby/useNearbyDevices';
+import {
+  DEFAULT_RADIUS_KM,
+  type NearbyItem,
+  useNearbyDevices,
+} from '../../hooks/nearby/useNearbyDevices';
 import { useUserLocation } from '../../hooks/nearby/useUserLocation';
 import { useSearch } from '../../hooks/useSearch';
 import { mapTheme } from '../../theme/map';
 import { getBoundingRegion, getCircleRegion, hasPosition } from '../../utils/geography';
 
-const DEFAULT_RADIUS_KM = 5;
 const MIN_SEARCH_RADIUS_KM = 1;
 
 export function NearbyScreen(): ReactElement {
