@@ -2,6 +2,7 @@ import { type InfiniteData, type QueryKey, useQueryClient } from '@tanstack/reac
 import { isRejection } from '../services/apiError';
 import { useConnectivityStore } from '../stores/connectivityStore';
 import type { Page } from '../types/api';
+import { useIsResponseSlow } from './useIsResponseSlow';
 import type { PagedResource } from './useResource';
 
 /** The rows of an unfiltered list that are on this phone; all of them if `nextCursor` is null. */
@@ -33,7 +34,8 @@ export function useOfflineMatches<Item>(
   { cachedList, isSubset = false, searchText = '', isMatch }: Options<Item>,
 ): PagedResource<Item> {
   const isOffline = useConnectivityStore((state) => state.isOffline);
-  const isUnreachable = list.error === null ? isOffline : !isRejection(list.error);
+  const isSlow = useIsResponseSlow();
+  const isUnreachable = list.error === null ? isOffline || isSlow : !isRejection(list.error);
   // While a search is pending, `list.data` holds the rows of the previous search.
   const needsMatches = searchText !== '' || list.data === undefined;
   if (!isUnreachable || !needsMatches || !cachedList.data) return list;

@@ -10,7 +10,7 @@ import { Button } from '../controls/Button';
 import { AppText } from '../display/AppText';
 import { Card } from '../display/Card';
 import { CardHeader } from '../display/CardHeader';
-import { StatusChip } from '../display/StatusChip';
+import { DraftChip } from '../drafts/DraftChip';
 import { Form } from '../forms/Form';
 import { FormTextField } from '../forms/FormTextField';
 import { SubmitButton } from '../forms/SubmitButton';
@@ -36,10 +36,7 @@ export function NoteCard({ file, stage, isEditable }: Props): ReactElement {
 
   return (
     <Card>
-      <CardHeader
-        title="Note"
-        accessory={hasDraft && <StatusChip label="Draft" icon="create" tone="warning" />}
-      />
+      <CardHeader title="Note" accessory={hasDraft && <DraftChip />} />
       <AppText variant="bodyLarge" color={values.note ? colors.text : colors.textSecondary}>
         {values.note || 'No note for this stage.'}
       </AppText>
