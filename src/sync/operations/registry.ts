@@ -58,6 +58,10 @@ export function getRecordQueryKey<Type extends OperationType>(
   return DEFINITIONS[operation.type].getRecordQueryKey?.(operation.payload);
 }
 
+export function getReferenceQueryKey({ type }: Operation): QueryKey | undefined {
+  return DEFINITIONS[type].referenceQueryKey;
+}
+
 export function describeOperation<Type extends OperationType>(
   operation: Operation<Type>,
 ): Presentation & { details: string } {

@@ -3,6 +3,7 @@ import { type ReportDevice, useReportDraftStore } from '../../stores/reportDraft
 import type { ReportSubmission } from '../../types/api';
 import { joinDetails } from '../../utils/text';
 import type { OperationDefinitions } from '../queue/types';
+import { deviceIndexQuery } from '../reference/deviceReference';
 
 export type ReportPayloads = {
   submitReport: { reportId: string; device: ReportDevice; submission: ReportSubmission };
@@ -30,6 +31,8 @@ export const reportOperations: OperationDefinitions<ReportPayloads> = {
       return report;
     },
     getRecordQueryKey: ({ reportId }) => getReportQueryKey(reportId),
+    // An offline scan reads the next maintenance date from the index.
+    referenceQueryKey: deviceIndexQuery.queryKey,
     describe: ({ device }) => ({
       label: 'Maintenance report',
       details: joinDetails(device.serialNo, device.companyName),

@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { ApiError } from '../../services/apiError';
 import type { UploadedAttachment } from '../../types/media';
 import { invalidateRecords } from '../cache/queryCache';
-import { getRecordQueryKey, sendOperation } from '../operations/registry';
+import { getRecordQueryKey, getReferenceQueryKey, sendOperation } from '../operations/registry';
 import type { QueueEntry } from './types';
 
 /** Sends one entry. After `signal` aborts it must start no request: the session has changed. */
@@ -22,6 +22,8 @@ export function createEntrySender(queryClient: QueryClient): EntrySender {
 
     const recordQueryKey = getRecordQueryKey(entry);
     if (recordQueryKey) queryClient.setQueryData(recordQueryKey, record);
+    const referenceQueryKey = getReferenceQueryKey(entry);
+    if (referenceQueryKey) void queryClient.refetchQueries({ queryKey: referenceQueryKey });
     // Awaited, so that a visible list holds the record before its pending row disappears.
     await invalidateRecords(queryClient);
   };

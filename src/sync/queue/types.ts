@@ -41,6 +41,8 @@ export type OperationDefinition<Payload> = {
   send: (payload: Payload, attachments: UploadedAttachment[]) => Promise<{ id: string }>;
   /** The query under which the record that `send` returns is cached. */
   getRecordQueryKey?: (payload: Payload) => QueryKey;
+  /** The reference query that the operation outdates, and that is then downloaded again. */
+  referenceQueryKey?: QueryKey;
   describe: (payload: Payload) => Presentation & { details: string };
   /** Returns the reason in the user's words, or undefined for the generic wording. */
   describeRejection?: (rejection: Rejection) => string | undefined;

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import type { SecureStore } from '../../platform/secureStore';
 import { createSession, fetchCurrentUser, revokeSession } from '../../services/accountService';
@@ -77,7 +78,9 @@ export function createSessionManager(
     await clearInaccessibleData(session.user);
     await writeStoredUser(session.user);
     // expireSession does not wait for this task.
-    if (session.token === getSessionToken()) useSessionStore.setState({ session });
+    if (session.token !== getSessionToken()) return;
+    // An unchanged user keeps its identity, so that a refresh re-renders no screen.
+    useSessionStore.setState((state) => ({ session: replaceEqualDeep(state.session, session) }));
   }
 
   return {
