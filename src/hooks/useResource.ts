@@ -45,7 +45,7 @@ function useQueryResource<Data>(query: UseQueryResult<Data>): Resource<Data> {
   const { error, dataUpdatedAt, refetch } = query;
   // A cached copy of a record that is gone or forbidden is not shown.
   const data = hasStatus(error, 403, 404) ? undefined : query.data;
-  useRetryToast({ error, hasData: data !== undefined, dataUpdatedAt });
+  useRetryToast({ error, dataUpdatedAt });
 
   const isOld = dataUpdatedAt > 0 && dataUpdatedAt < mountedAt - STALE_LABEL_AGE_MS;
   const isStale = data !== undefined && (error !== null || (isOld && query.isFetching));

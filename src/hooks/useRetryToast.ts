@@ -1,20 +1,28 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
+import { useIsFocused, useRoute } from '@react-navigation/native';
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { showRetryToast } from '../components/states/toast';
 import { ApiError, isRejection } from '../services/apiError';
 import { hasVisibleRecords } from '../sync/cache/queryCache';
 
-type QueryOutcome = { error: Error | null; hasData: boolean; dataUpdatedAt: number };
+type QueryOutcome = { error: Error | null; hasData?: boolean; dataUpdatedAt: number };
 
-function shouldShowToast(error: Error, hasContent: boolean): boolean {
-  // Without signal every request fails; on cached content the stale label is sufficient.
-  const isWithoutSignal = error instanceof ApiError && error.kind === 'network';
-  return !isRejection(error) && !(hasContent && isWithoutSignal);
+// Not component state, because each poll replaces an error state with a skeleton and back.
+const notifiedRoutes = new WeakSet<object>();
+
+function isNetworkError(error: unknown): boolean {
+  return error instanceof ApiError && error.kind === 'network';
 }
 
-/** Shows the retry toast once per run of failures, until the query succeeds or loses focus. */
-export function useRetryToast({ error, hasData, dataUpdatedAt }: QueryOutcome): void {
+function showRefetchToast(error: unknown, queryClient: QueryClient): () => void {
+  return showRetryToast(error, () => void queryClient.refetchQueries({ type: 'active' }));
+}
+
+/**
+ * Shows the retry toast once per run of failures, until the query succeeds or loses focus. Network
+ * errors are left to `useNetworkErrorToast`, because the screen may have stored content to show.
+ */
+export function useRetryToast({ error, dataUpdatedAt }: QueryOutcome): void {
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
   const hideToastRef = useRef<(() => void) | null>(null);
@@ -28,10 +36,22 @@ export function useRetryToast({ error, hasData, dataUpdatedAt }: QueryOutcome): 
   );
 
   useEffect(() => {
-    if (!isFocused || error === null) return;
-    if (!shouldShowToast(error, hasData || hasVisibleRecords(queryClient))) return;
-    hideToastRef.current ??= showRetryToast(error, () => {
-      void queryClient.refetchQueries({ type: 'active' });
-    });
-  }, [error, hasData, isFocused, queryClient]);
+    if (!isFocused || error === null || isRejection(error) || isNetworkError(error)) return;
+    hideToastRef.current ??= showRefetchToast(error, queryClient);
+  }, [error, isFocused, queryClient]);
+}
+
+/** For an error state: shows the retry toast of a network error, once per visit to a screen. */
+export function useNetworkErrorToast(error: unknown): void {
+  const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
+  const route = useRoute();
+
+  useEffect(() => {
+    if (!isFocused || !isNetworkError(error)) return;
+    if (notifiedRoutes.has(route) || hasVisibleRecords(queryClient)) return;
+
+    notifiedRoutes.add(route);
+    return showRefetchToast(error, queryClient);
+  }, [error, isFocused, queryClient, route]);
 }

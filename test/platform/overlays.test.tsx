@@ -53,7 +53,7 @@ describe('the retry toast without a connection', () => {
 
     await app.restart(`devices/${device.id}`);
 
-    await screen.findByText(/^Stale/);
+    await screen.findAllByText(/^Stale/);
     await screen.findAllByText('This chart needs a connection.');
     expect(screen.queryAllByText(NETWORK_MESSAGE)).toHaveLength(0);
   });

@@ -1,5 +1,11 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { borderWidths, colors, radii, sizes, spacing } from '../../theme';
 import type { Option } from '../../utils/options';
 import { AppText } from '../display/AppText';
@@ -19,8 +25,17 @@ export function FilterChips<Value>({
   value,
   onChange,
 }: Props<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const offset = layout.x + layout.width + spacing.xxxl - windowWidth;
+    if (offset > 0) scrollViewRef.current?.scrollTo({ x: offset, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -35,6 +50,7 @@ export function FilterChips<Value>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
+              onLayout={isSelected ? revealChip : undefined}
               style={styles.target}
             >
               <View style={[styles.chip, isSelected && styles.selectedChip]}>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useNetworkErrorToast } from '../../hooks/useRetryToast';
 import { hasStatus } from '../../services/apiError';
 import { describeError } from '../../utils/errorMessages';
 import { Button } from '../controls/Button';
@@ -7,6 +8,7 @@ import { MessageState } from './MessageState';
 type Props = { error: unknown; onRetry: () => unknown };
 
 export function LoadErrorState({ error, onRetry }: Props): ReactElement {
+  useNetworkErrorToast(error);
   const isUnavailable = hasStatus(error, 403, 404);
   return (
     <MessageState
