@@ -1,4 +1,5 @@
-// Exports the iOS and Android bundles and fails if either holds development code or is too large.
+// Exports the iOS and Android bundles and fails if either holds development code, has unused
+// fonts or is too large.
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -6,6 +7,8 @@ import path from 'node:path';
 
 const PLATFORMS = ['ios', 'android'];
 const MAX_BYTECODE_BYTES = 5_000_000;
+// Four weights of Inter, and Ionicons. An import from either package's root adds all of its fonts.
+const EXPECTED_FONT_COUNT = 5;
 const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|e2e|server|test)\//;
 
 function exportBundles(outputDirectory: string): void {
@@ -59,10 +62,26 @@ function checkBundle(outputDirectory: string, platform: string): void {
   );
 }
 
+function checkFonts(outputDirectory: string, platform: string): void {
+  const metadataPath = path.join(outputDirectory, 'metadata.json');
+  // `expo export` lists each platform's assets in this file.
+  const { fileMetadata } = JSON.parse(readFileSync(metadataPath, 'utf8')) as {
+    fileMetadata: Record<string, { assets: { ext: string }[] }>;
+  };
+  const fontCount = fileMetadata[platform]?.assets.filter(({ ext }) => ext === 'ttf').length;
+  if (fontCount !== EXPECTED_FONT_COUNT)
+    throw new Error(
+      `The ${platform} export has ${fontCount} fonts; expected ${EXPECTED_FONT_COUNT}`,
+    );
+}
+
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'plenum-bundles-'));
 try {
   exportBundles(outputDirectory);
-  for (const platform of PLATFORMS) checkBundle(outputDirectory, platform);
+  for (const platform of PLATFORMS) {
+    checkBundle(outputDirectory, platform);
+    checkFonts(outputDirectory, platform);
+  }
 } finally {
   rmSync(outputDirectory, { recursive: true, force: true });
 }
