@@ -57,7 +57,8 @@ CREATE TABLE customers (
   region text,
   owner_user_id uuid REFERENCES users
 );
-CREATE INDEX ON customers (owner_user_id, folded_name);
+-- The INCLUDE columns in this file let a sales user's scope be resolved by index-only scans.
+CREATE INDEX ON customers (owner_user_id, folded_name) INCLUDE (id);
 CREATE INDEX ON customers USING gin (folded_name gin_trgm_ops);
 
 CREATE TABLE device_models (
@@ -97,7 +98,7 @@ CREATE TABLE devices (
   search_text text NOT NULL,
   CHECK ((lat IS NULL) = (lng IS NULL))
 );
-CREATE INDEX ON devices (customer_id);
+CREATE INDEX ON devices (customer_id) INCLUDE (id, device_key, next_maintenance_at);
 CREATE INDEX ON devices (next_maintenance_at);
 CREATE INDEX ON devices USING gin (search_text gin_trgm_ops);
 
@@ -163,12 +164,12 @@ CREATE TABLE alerts (
     END
   ) STORED
 );
-CREATE UNIQUE INDEX alerts_active_key ON alerts (device_id, type, fault_code) NULLS NOT DISTINCT
-  WHERE cleared_at IS NULL;
-CREATE INDEX ON alerts (raised_at, id);
-CREATE INDEX ON alerts (status, raised_at, id);
-CREATE INDEX ON alerts (type, status, raised_at, id);
-CREATE INDEX ON alerts (device_id, raised_at, id);
+CREATE UNIQUE INDEX alerts_active_key ON alerts (device_id, type, fault_code) INCLUDE (status)
+  NULLS NOT DISTINCT WHERE cleared_at IS NULL;
+CREATE INDEX ON alerts (raised_at, id) INCLUDE (device_id, type, status);
+CREATE INDEX ON alerts (status, raised_at, id) INCLUDE (device_id);
+CREATE INDEX ON alerts (type, status, raised_at, id) INCLUDE (device_id);
+CREATE INDEX ON alerts (device_id, raised_at, id) INCLUDE (type, status);
 
 CREATE TABLE notifications (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -181,4 +182,6 @@ CREATE TABLE notifications (
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX ON notifications (user_id, created_at, id);
+-- Alerts far outnumber the other categories, which the index above would find slowly.
+CREATE INDEX ON notifications (user_id, category, created_at, id) WHERE category <> 'alert';
 CREATE INDEX ON notifications (user_id, category) WHERE NOT read;

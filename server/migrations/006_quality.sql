@@ -7,10 +7,34 @@ CREATE TABLE quality_files (
   status text NOT NULL DEFAULT 'in_progress' CHECK (status IN ('in_progress', 'complete')),
   created_by uuid NOT NULL REFERENCES users,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
-  updated_at timestamptz(3) NOT NULL DEFAULT now()
+  updated_at timestamptz(3) NOT NULL DEFAULT now(),
+  -- The device's search text, so that a search reads one table. Set by triggers.
+  search_text text NOT NULL
 );
 CREATE INDEX ON quality_files (updated_at, id);
 CREATE INDEX ON quality_files (status, updated_at, id);
+CREATE INDEX ON quality_files USING gin (search_text gin_trgm_ops);
+
+CREATE FUNCTION set_quality_search_text() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.search_text := (SELECT search_text FROM devices WHERE id = NEW.device_id);
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER set_search_text
+BEFORE INSERT ON quality_files
+FOR EACH ROW EXECUTE FUNCTION set_quality_search_text();
+
+CREATE FUNCTION refresh_quality_search_text() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE quality_files SET search_text = NEW.search_text WHERE device_id = NEW.id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER refresh_quality_search_text
+AFTER UPDATE OF serial_no, customer_id ON devices
+FOR EACH ROW WHEN (OLD.search_text <> NEW.search_text)
+EXECUTE FUNCTION refresh_quality_search_text();
 
 CREATE TABLE quality_stages (
   file_id uuid NOT NULL REFERENCES quality_files,

@@ -28,7 +28,7 @@ CREATE TABLE service_orders (
   CONSTRAINT service_orders_reserved_prefix CHECK ((order_no ILIKE 'PLN-%') = (opened_by IS NOT NULL))
 );
 CREATE INDEX ON service_orders (opened_at, id);
-CREATE INDEX ON service_orders (status, opened_at, id);
+CREATE INDEX ON service_orders (status, opened_at, id) INCLUDE (customer_id);
 CREATE INDEX ON service_orders (device_id, opened_at, id);
 CREATE INDEX ON service_orders (coalesce(engineer_id, opened_by), opened_at, id);
 CREATE INDEX ON service_orders (customer_id, status);

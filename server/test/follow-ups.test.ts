@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { countDueFollowUps, listDueFollowUps } from '../src/modules/follow-ups/repository.ts';
+import { listDueFollowUps } from '../src/modules/follow-ups/repository.ts';
 import {
   createCustomer,
   createSalesAccount,
@@ -16,7 +16,7 @@ const LAST_WEEK = getDateFromToday(-7);
 const getLogPath = (customer) => `/customers/${customer.id}/follow-ups`;
 
 async function listDueIds(user, limit = 10) {
-  const followUps = await listDueFollowUps(context.database, user, TODAY, limit);
+  const { followUps } = await listDueFollowUps(context.database, user, TODAY, limit);
   return followUps.map((followUp) => followUp.id);
 }
 
@@ -98,7 +98,7 @@ describe('due follow-ups', () => {
     const overdue = await createFollowUp(sales, customer, { date: LAST_WEEK, nextDate: LAST_WEEK });
 
     expect(await listDueIds(sales.user, 1)).toEqual([overdue.id]);
-    expect(await countDueFollowUps(context.database, sales.user, TODAY)).toBe(2);
+    expect((await listDueFollowUps(context.database, sales.user, TODAY, 1)).dueCount).toBe(2);
   });
 
   it('are hidden from an owner who lost the sales role', async () => {

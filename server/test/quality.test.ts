@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import {
   buildDevice,
+  createAdminClient,
+  createCustomer,
   createDevice,
   createSignedInClient,
   getItemIds,
@@ -328,6 +330,17 @@ describe('reading files', () => {
     const response = await engineer.get('/quality-files').query({ q: 'line-7' });
 
     expect(getItemIds(response)).toEqual([changedFile.id, newerFile.id]);
+  });
+
+  it('searches by the customer that the device was later sold to', async () => {
+    const file = await createFile();
+    const { id: customerId } = await createCustomer({ companyName: 'Harbour Glass' });
+    const admin = await createAdminClient();
+    await admin.patch(`/admin/devices/${file.deviceId}`).send({ customerId }).expect(200);
+
+    const response = await engineer.get('/quality-files').query({ q: 'harbour' });
+
+    expect(getItemIds(response)).toEqual([file.id]);
   });
 
   it('answers 404 for a device without a file', async () => {

@@ -133,7 +133,7 @@ it('ends a history at endTime', async () => {
   const device = await createDeviceWithSamples([-32 * DAY_SECONDS, 0]);
   const endTime = getTimestamp(-3 * DAY_SECONDS);
 
-  const { buckets } = await getTelemetryHistory(context.database, device.id, '30d', endTime);
+  const { buckets } = await getTelemetryHistory(context.pool, device.id, '30d', endTime);
 
   expect(getTimestamps(buckets)).toEqual([getTimestamp(-32 * DAY_SECONDS)]);
 });

@@ -1,5 +1,7 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 
+const TRIGRAM_PATTERN = /[\p{L}\p{N}]{3}/u;
+
 /** Applies the database's `fold_text` to `value`, for comparison with a folded column. */
 export function foldText(value: string): Expression<string> {
   return sql<string>`fold_text(${value})`;
@@ -11,5 +13,9 @@ export function buildSearchFilter(
   searchText: string | undefined,
 ): Expression<SqlBool> {
   if (!searchText) return sql.lit(true);
-  return sql<SqlBool>`${sql.ref(foldedColumn)} LIKE build_search_pattern(${searchText})`;
+
+  // Text without a trigram would read the whole trigram index, which takes several times as long
+  // as reading the table. The index does not apply to another collation; LIKE's result is the same.
+  const collation = TRIGRAM_PATTERN.test(searchText) ? sql`` : sql`COLLATE "C"`;
+  return sql<SqlBool>`${sql.ref(foldedColumn)} ${collation} LIKE build_search_pattern(${searchText})`;
 }

@@ -1,20 +1,30 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import { buildOptionalFilter } from '../../database/filters.ts';
 import { fetchPage, type Page } from '../../database/pagination.ts';
 import type { Tables } from '../../database/tables.ts';
+import { getScope } from '../auth/permissions.ts';
 import { buildScopeFilter } from '../auth/scope.ts';
 import type { User } from '../users/schemas.ts';
 import type { Alert, AlertCountQuery, AlertCounts, AlertListQuery } from './schemas.ts';
 
-/** Selects the alerts that `user` may read. */
-function selectAlerts(
+/** Selects no columns from the alerts that `user` may read. */
+function selectReadableAlerts(
   database: Database,
   user: User,
   { deviceId, type }: AlertCountQuery = {},
-): SelectQueryBuilder<Tables, 'alerts', Alert> {
+): SelectQueryBuilder<Tables, 'alerts', object> {
+  // A left join, because the planner removes it when the scope filter does not read it.
   return database
     .selectFrom('alerts')
+    .leftJoin('devices as scopeDevices', 'scopeDevices.id', 'alerts.deviceId')
+    .where(buildScopeFilter(user, 'alerts.read', 'scopeDevices.customerId'))
+    .where(buildOptionalFilter('alerts.deviceId', deviceId))
+    .where(buildOptionalFilter('alerts.type', type));
+}
+
+function selectAlerts(database: Database, user: User): SelectQueryBuilder<Tables, 'alerts', Alert> {
+  return selectReadableAlerts(database, user)
     .innerJoin('devices', 'devices.id', 'alerts.deviceId')
     .leftJoin('customers', 'customers.id', 'devices.customerId')
     .leftJoin('users', 'users.id', 'alerts.ackBy')
@@ -24,19 +34,32 @@ function selectAlerts(
       'devices.model',
       'customers.companyName',
       'users.name as ackByName',
-    ])
-    .where(buildScopeFilter(user, 'alerts.read', 'devices.customerId'))
-    .where(buildOptionalFilter('alerts.deviceId', deviceId))
-    .where(buildOptionalFilter('alerts.type', type));
+    ]);
 }
 
-export function listAlerts(
+/**
+ * Repeats the scope filter in a form that PostgreSQL evaluates with one hash table. A scan by time
+ * then skips the alerts of other users' customers without looking up each one's device.
+ */
+function buildHashedScopeFilter(user: User): Expression<SqlBool> {
+  if (getScope(user.roles, 'alerts.read') !== 'own') return sql.lit(true);
+
+  return sql<SqlBool>`(alerts.device_id IN (
+    SELECT id FROM devices WHERE ${buildScopeFilter(user, 'alerts.read', 'devices.customerId')}
+  )) IS TRUE`;
+}
+
+export async function listAlerts(
   database: Database,
   user: User,
   query: AlertListQuery,
 ): Promise<Page<Alert>> {
-  return fetchPage(
-    selectAlerts(database, user, query).where(buildOptionalFilter('alerts.status', query.status)),
+  // A sales user's page is sorted out of thousands of alerts, so it is found in the indexes alone.
+  const { items: keys, nextCursor } = await fetchPage(
+    selectReadableAlerts(database, user, query)
+      .select(['alerts.id', 'alerts.raisedAt'])
+      .where(buildHashedScopeFilter(user))
+      .where(buildOptionalFilter('alerts.status', query.status)),
     {
       direction: 'desc',
       columns: ['alerts.raisedAt', 'alerts.id'],
@@ -44,6 +67,12 @@ export function listAlerts(
     },
     query,
   );
+  const items = await selectAlerts(database, user)
+    .where(sql<SqlBool>`alerts.id = ANY (${keys.map(({ id }) => id)})`)
+    .orderBy('alerts.raisedAt', 'desc')
+    .orderBy('alerts.id', 'desc')
+    .execute();
+  return { items, nextCursor };
 }
 
 export function findAlert(database: Database, user: User, id: string): Promise<Alert | undefined> {
@@ -55,8 +84,7 @@ export function countAlerts(
   user: User,
   query: AlertCountQuery,
 ): Promise<AlertCounts> {
-  return selectAlerts(database, user, query)
-    .clearSelect()
+  return selectReadableAlerts(database, user, query)
     .select(({ fn }) => [
       fn.countAll<number>().filterWhere('alerts.status', '=', 'open').as('open'),
       fn.countAll<number>().filterWhere('alerts.status', '=', 'acknowledged').as('acknowledged'),

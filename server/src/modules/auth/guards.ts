@@ -7,8 +7,8 @@ import { hasPermission, type Permission, ROLES } from './permissions.ts';
 import { findSessionUser } from './repository.ts';
 import { hashToken, readBearerToken } from './tokens.ts';
 
-async function authenticateUser({ database }: Context, request: Request): Promise<User> {
-  const user = await findSessionUser(database, hashToken(readBearerToken(request)));
+async function authenticateUser({ pool }: Context, request: Request): Promise<User> {
+  const user = await findSessionUser(pool, hashToken(readBearerToken(request)));
   if (!user) throw new UnauthorizedError('invalid_token', 'The token is expired or revoked');
   return user;
 }

@@ -1,6 +1,6 @@
+import type pg from 'pg';
 import type { Database } from '../../database/connection.ts';
 import { DAY_MS } from '../../utils/dates.ts';
-import { USER_COLUMNS } from '../users/repository.ts';
 import type { User } from '../users/schemas.ts';
 
 const SESSION_LIFETIME_MS = 30 * DAY_MS;
@@ -28,15 +28,16 @@ export async function extendSession(database: Database, tokenHash: Buffer): Prom
     .execute();
 }
 
-export function findSessionUser(database: Database, tokenHash: Buffer): Promise<User | undefined> {
-  return database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(USER_COLUMNS)
-    .where('sessions.tokenHash', '=', tokenHash)
-    .where('sessions.expiresAt', '>', new Date().toISOString())
-    .where('users.isActive', '=', true)
-    .executeTakeFirst();
+/** Prepared because every request runs it. Never cached, so a revocation applies immediately. */
+export async function findSessionUser(pool: pg.Pool, tokenHash: Buffer): Promise<User | undefined> {
+  const { rows } = await pool.query<User>({
+    name: 'find-session-user',
+    text: `SELECT id, name, email, phone, roles, is_active AS "isActive", created_at AS "createdAt"
+      FROM users
+      WHERE is_active AND id = (SELECT user_id FROM sessions WHERE token_hash = $1 AND expires_at > $2)`,
+    values: [tokenHash, new Date().toISOString()],
+  });
+  return rows[0];
 }
 
 export async function deleteSession(database: Database, tokenHash: Buffer): Promise<void> {

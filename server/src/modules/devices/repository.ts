@@ -137,17 +137,26 @@ export async function countDevices(
   user: User,
   today: string,
 ): Promise<DeviceCounts> {
-  const counts = await database
-    .selectFrom('devices')
-    .leftJoin('deviceState', 'deviceState.deviceKey', 'devices.deviceKey')
-    .select(({ fn }) => [
-      fn.countAll<number>().as('total'),
-      fn.countAll<number>().filterWhere(buildStatusFilter('online', today)).as('online'),
-      fn.countAll<number>().filterWhere(buildStatusFilter('service_due', today)).as('serviceDue'),
-    ])
-    .where(buildScopeFilter(user, 'devices.read', 'devices.customerId'))
-    .executeTakeFirstOrThrow();
-  return { ...counts, offline: counts.total - counts.online };
+  const scopeFilter = buildScopeFilter(user, 'devices.read', 'devices.customerId');
+  // Two queries, so that a count of the whole fleet needs no join: the planner removes an unused one.
+  const [{ total, serviceDue }, { online }] = await Promise.all([
+    database
+      .selectFrom('devices')
+      .select(({ fn }) => [
+        fn.countAll<number>().as('total'),
+        fn.countAll<number>().filterWhere(buildStatusFilter('service_due', today)).as('serviceDue'),
+      ])
+      .where(scopeFilter)
+      .executeTakeFirstOrThrow(),
+    database
+      .selectFrom('deviceState')
+      .leftJoin('devices', 'devices.deviceKey', 'deviceState.deviceKey')
+      .select(({ fn }) => fn.countAll<number>().as('online'))
+      .where(buildStatusFilter('online', today))
+      .where(scopeFilter)
+      .executeTakeFirstOrThrow(),
+  ]);
+  return { total, online, serviceDue, offline: Math.max(0, total - online) };
 }
 
 export async function insertDevice(database: Database, values: NewDevice): Promise<string> {

@@ -75,10 +75,9 @@ export function selectDueFollowUps(
 ): SelectQueryBuilder<Tables, 'customers', DueFollowUp> {
   return database
     .selectFrom('customers')
-    .innerJoin('followUps', (join) =>
-      join.on('followUps.id', '=', (builder) =>
-        selectLatestFollowUp(builder).select('followUps.id'),
-      ),
+    .innerJoinLateral(
+      (builder) => selectLatestFollowUp(builder).selectAll('followUps').as('followUps'),
+      (join) => join.onTrue(),
     )
     .select([
       'followUps.id',
@@ -94,28 +93,21 @@ export function selectDueFollowUps(
     .$narrowType<{ nextDate: NotNull }>();
 }
 
-/** Lists the `limit` due follow-ups with the earliest `nextDate`. */
-export function listDueFollowUps(
+/** Lists the `limit` due follow-ups with the earliest `nextDate`, and counts all that are due. */
+export async function listDueFollowUps(
   database: Database,
   user: User,
   today: string,
   limit: number,
-): Promise<DueFollowUp[]> {
-  return selectDueFollowUps(database, user, today)
+): Promise<{ followUps: DueFollowUp[]; dueCount: number }> {
+  const rows = await selectDueFollowUps(database, user, today)
+    .select(({ fn }) => fn.countAll<number>().over().as('dueCount'))
     .orderBy('nextDate')
     .orderBy('customers.foldedName')
     .limit(limit)
     .execute();
-}
-
-export async function countDueFollowUps(
-  database: Database,
-  user: User,
-  today: string,
-): Promise<number> {
-  const row = await selectDueFollowUps(database, user, today)
-    .clearSelect()
-    .select(({ fn }) => fn.countAll<number>().as('dueCount'))
-    .executeTakeFirstOrThrow();
-  return row.dueCount;
+  return {
+    followUps: rows.map(({ dueCount, ...followUp }) => followUp),
+    dueCount: rows[0]?.dueCount ?? 0,
+  };
 }

@@ -4,7 +4,7 @@ import { countAlerts } from '../alerts/repository.ts';
 import { hasPermission } from '../auth/permissions.ts';
 import { listOwnServiceDueDevices } from '../device-index/repository.ts';
 import { countDevices } from '../devices/repository.ts';
-import { countDueFollowUps, listDueFollowUps } from '../follow-ups/repository.ts';
+import { listDueFollowUps } from '../follow-ups/repository.ts';
 import { countUnreadNotifications } from '../notifications/repository.ts';
 import { countOrders } from '../orders/repository.ts';
 import type { User } from '../users/schemas.ts';
@@ -23,8 +23,7 @@ export async function getHomeSummary(
     deviceCounts,
     alertCounts,
     orderCounts,
-    dueFollowUps,
-    dueFollowUpCount,
+    { followUps: dueFollowUps, dueCount: dueFollowUpCount },
     serviceDueDevices,
     unreadNotificationCount,
   ] = await Promise.all([
@@ -32,7 +31,6 @@ export async function getHomeSummary(
     countAlerts(database, user, {}),
     countOrders(database, user),
     listDueFollowUps(database, user, today, PREVIEW_ROW_COUNT),
-    countDueFollowUps(database, user, today),
     managesCustomers ? listOwnServiceDueDevices(database, user, today, PREVIEW_ROW_COUNT) : [],
     countUnreadNotifications(database, user.id),
   ]);

@@ -30,6 +30,8 @@ type LookupResult = { status: LookupFailure } | ({ status: 'found' } & DeviceSna
 // LIMIT keeps the subquery a per-row index lookup. As a plain join, it may scan the whole fleet.
 const LOOK_UP_DEVICES_SQL = `
   SELECT device.*,
+    rated_current_a AS "ratedCurrentA", min_pressure_bar AS "minPressureBar",
+    min_freq_hz AS "minFreqHz", high_temp_c AS "highTempC",
     CASE
       WHEN address.gateway_id IS NOT NULL AND (
         SELECT true FROM gateway_serial_nos
@@ -40,10 +42,8 @@ const LOOK_UP_DEVICES_SQL = `
     END AS status
   FROM unnest($1::text[], $2::uuid[]) WITH ORDINALITY AS address (serial_no, gateway_id, position)
   LEFT JOIN LATERAL (
-    SELECT id, device_key AS "deviceKey", is_new_series AS "isNewSeries",
+    SELECT id, model, device_key AS "deviceKey", is_new_series AS "isNewSeries",
       next_service_run_hours AS "nextServiceRunHours",
-      rated_current_a AS "ratedCurrentA", min_pressure_bar AS "minPressureBar",
-      min_freq_hz AS "minFreqHz", high_temp_c AS "highTempC",
       pressure_bar AS "pressureBar", temp_c AS "tempC", current_a AS "currentA",
       freq_hz AS "freqHz", run_hours AS "runHours", last_known_run_hours AS "lastKnownRunHours",
       coalesce(version, 0) AS version,
@@ -52,11 +52,11 @@ const LOOK_UP_DEVICES_SQL = `
       coalesce(reading_times, '{}') AS "readingTimes",
       coalesce(alert_state, '{}') AS "alertState"
     FROM devices
-    JOIN device_models USING (model)
     LEFT JOIN device_state USING (device_key)
     WHERE folded_serial_no = fold_text(address.serial_no)
     LIMIT 1
   ) AS device ON true
+  LEFT JOIN device_models USING (model)
   ORDER BY address.position`;
 
 /** Returns one result per address, in the same order. Serial numbers match in any letter case. */

@@ -9,7 +9,11 @@ import type { DeviceUpdate, SampleRow } from './device-update.ts';
 import { MEASUREMENT_FIELDS } from './measurements.ts';
 
 /** One array parameter of the statement. */
-type InputColumn<Row> = [name: string, sqlType: string, getValue: (row: Row) => unknown];
+type InputColumn<Row> = [
+  name: string,
+  sqlType: string,
+  getValue: (row: Row) => string | number | boolean | null,
+];
 
 const STATE_INPUT: InputColumn<DeviceUpdate>[] = [
   ['device_key', 'integer', ({ device }) => device.deviceKey],
@@ -54,6 +58,13 @@ function buildUnnest<Row>(columns: InputColumn<Row>[], parameterOffset: number):
     ([, sqlType], index) => `$${parameterOffset + index + 1}::${sqlType}[]`,
   );
   return `unnest(${arrays.join()}) AS input (${columns.map(([name]) => name).join()})`;
+}
+
+/** pg quotes and escapes every element, which is slow and which only text needs. */
+function buildArrayParameter<Row>(rows: Row[], [, sqlType, getValue]: InputColumn<Row>): unknown {
+  const values = rows.map(getValue);
+  if (sqlType === 'text' || sqlType === 'json') return values;
+  return `{${values.map((value) => value ?? 'NULL').join()}}`;
 }
 
 function buildRollupUpsert({ table, bucketSeconds }: Rollup): string {
@@ -129,8 +140,8 @@ export function buildWriteStatement(updates: DeviceUpdate[]): {
     name: 'write-telemetry',
     text: WRITE_SQL,
     values: [
-      ...STATE_INPUT.map(([, , getValue]) => updates.map(getValue)),
-      ...SAMPLE_INPUT.map(([, , getValue]) => rows.map(getValue)),
+      ...STATE_INPUT.map((column) => buildArrayParameter(updates, column)),
+      ...SAMPLE_INPUT.map((column) => buildArrayParameter(rows, column)),
     ],
   };
 }

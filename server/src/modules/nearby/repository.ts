@@ -17,6 +17,8 @@ export async function listDeviceDistances(
   user: User,
   query: NearbyQuery,
 ): Promise<Page<DeviceDistance>> {
+  // With scope `own`, the position index would mostly yield other users' devices.
+  const usesPositionIndex = getScope(user.roles, 'nearby.read') === 'all';
   const positionedDevices = database
     .selectFrom('devices')
     .select(['devices.id', 'devices.foldedSerialNo', buildDistanceKm(query).as('distanceKm')])
@@ -25,9 +27,8 @@ export async function listDeviceDistances(
 
   // The index orders by degrees, not kilometres. Still, no device of the first page is farther away
   // than the farthest of any limit + 1 devices, so that distance bounds the rows to sort.
-  // With scope `own` this scan would be slower, as it skips most of the devices that it reads.
   let radiusKm = query.radiusKm;
-  if (query.cursor === undefined && getScope(user.roles, 'nearby.read') === 'all') {
+  if (query.cursor === undefined && usesPositionIndex) {
     const neighbours = await positionedDevices
       .orderBy(sql`${DEVICE_POINT} <-> point(${query.lng}, ${query.lat})`)
       .limit(query.limit + 1)
@@ -36,9 +37,12 @@ export async function listDeviceDistances(
     if (neighbours.length > query.limit) radiusKm = Math.min(radiusKm, farthestKm);
   }
 
-  const candidates = positionedDevices.where(
-    sql<SqlBool>`${DEVICE_POINT} <@ ${buildBoundingBox(query, radiusKm)}`,
-  );
+  const isInBox = sql<SqlBool>`${DEVICE_POINT} <@ ${buildBoundingBox(query, radiusKm)}`;
+  // IS TRUE hides the condition from the index. OFFSET keeps the planner from copying the distance
+  // formula into each condition of the outer query.
+  const candidates = positionedDevices
+    .where(usesPositionIndex ? isInBox : sql<SqlBool>`(${isInBox}) IS TRUE`)
+    .offset(0);
   return fetchPage(
     database
       .selectFrom(candidates.as('candidates'))

@@ -14,8 +14,17 @@ function selectFiles(
   return database
     .selectFrom('qualityFiles')
     .innerJoin('devices', 'devices.id', 'qualityFiles.deviceId')
-    .selectAll('qualityFiles')
-    .select(['devices.qrCode', 'devices.serialNo', 'devices.model'])
+    .select([
+      'qualityFiles.id',
+      'qualityFiles.deviceId',
+      'qualityFiles.status',
+      'qualityFiles.createdBy',
+      'qualityFiles.createdAt',
+      'qualityFiles.updatedAt',
+      'devices.qrCode',
+      'devices.serialNo',
+      'devices.model',
+    ])
     .select((fileBuilder) =>
       jsonArrayFrom(
         fileBuilder
@@ -50,7 +59,7 @@ export function listFiles(database: Database, query: FileListQuery): Promise<Pag
   return fetchPage(
     selectFiles(database)
       .where(buildOptionalFilter('qualityFiles.status', query.status))
-      .where(buildSearchFilter('devices.searchText', query.q)),
+      .where(buildSearchFilter('qualityFiles.searchText', query.q)),
     {
       direction: 'desc',
       columns: ['qualityFiles.updatedAt', 'qualityFiles.id'],

@@ -9,6 +9,7 @@ export type QualityTables = {
     createdBy: string;
     createdAt: Generated<string>;
     updatedAt: Generated<string>;
+    searchText: GeneratedAlways<string>;
   };
   qualityStages: {
     fileId: string;

@@ -54,7 +54,7 @@ function validateSubmitDate(submitDate: string, today: string): void {
 }
 
 async function renderSubmission(
-  { config, database }: Context,
+  { config, pool }: Context,
   author: User,
   device: Device,
   id: string,
@@ -70,7 +70,7 @@ async function renderSubmission(
     submitDate: getSubmitDate(submission),
     answers: submission.answers,
     signature: submission.signature ?? null,
-    history: await getTelemetryHistory(database, device.id, '30d', submission.submittedAt),
+    history: await getTelemetryHistory(pool, device.id, '30d', submission.submittedAt),
   });
 }
 

@@ -1,5 +1,4 @@
-import { CompiledQuery } from 'kysely';
-import type { Database } from '../../database/connection.ts';
+import type pg from 'pg';
 import { DAY_MS } from '../../utils/dates.ts';
 import {
   buildBucketStart,
@@ -8,7 +7,12 @@ import {
   METRICS,
   type Rollup,
 } from './metrics.ts';
-import type { TelemetryBucket, TelemetryHistory, TelemetryRange } from './schemas.ts';
+import type {
+  MetricSummary,
+  TelemetryBucket,
+  TelemetryHistory,
+  TelemetryRange,
+} from './schemas.ts';
 
 type Resolution = { dayCount: number; bucketSeconds: number; rollup: Rollup };
 
@@ -18,18 +22,45 @@ const RESOLUTIONS: Record<TelemetryRange, Resolution> = {
   '30d': { dayCount: 30, bucketSeconds: 7200, rollup: HOURLY_ROLLUP },
 };
 
+type MetricKey = (typeof METRICS)[number]['key'];
+
+type BucketRow = Record<`${MetricKey}${'Min' | 'Avg' | 'Max'}`, number | null> & {
+  startTime: number;
+  sampleCount: number;
+};
+
+// Flat columns, because building JSON objects takes PostgreSQL longer than the aggregation.
 const SUMMARY_COLUMNS = METRICS.map(
   ({ key, column, sqlType }) => `
-    CASE WHEN sum(${column}_count) > 0 THEN json_build_object(
-      'min', min(${column}_min),
-      'avg', (sum(${column}_sum) / sum(${column}_count))::${sqlType},
-      'max', max(${column}_max)
-    ) END AS "${key}"`,
+    min(${column}_min) AS "${key}Min",
+    (sum(${column}_sum) / nullif(sum(${column}_count), 0))::${sqlType} AS "${key}Avg",
+    max(${column}_max) AS "${key}Max"`,
 ).join();
+
+function buildSummary(
+  min: number | null,
+  avg: number | null,
+  max: number | null,
+): MetricSummary | null {
+  return min === null || avg === null || max === null ? null : { min, avg, max };
+}
+
+function buildBucket(row: BucketRow): TelemetryBucket {
+  return {
+    ts: new Date(row.startTime).toISOString(),
+    sampleCount: row.sampleCount,
+    pressureBar: buildSummary(row.pressureBarMin, row.pressureBarAvg, row.pressureBarMax),
+    tempC: buildSummary(row.tempCMin, row.tempCAvg, row.tempCMax),
+    currentA: buildSummary(row.currentAMin, row.currentAAvg, row.currentAMax),
+    freqHz: buildSummary(row.freqHzMin, row.freqHzAvg, row.freqHzMax),
+    runHours: buildSummary(row.runHoursMin, row.runHoursAvg, row.runHoursMax),
+    inverterTempC: buildSummary(row.inverterTempCMin, row.inverterTempCAvg, row.inverterTempCMax),
+  };
+}
 
 /** Reads the buckets of the `range` that ends at `endTime`. The caller checks access to the device. */
 export async function getTelemetryHistory(
-  database: Database,
+  pool: pg.Pool,
   deviceId: string,
   range: TelemetryRange,
   endTime: Date | string = new Date(),
@@ -40,15 +71,14 @@ export async function getTelemetryHistory(
   const startTime = Date.parse(to) - dayCount * DAY_MS;
   const from = new Date(Math.floor(startTime / bucketMs) * bucketMs).toISOString();
 
-  const query = CompiledQuery.raw(
-    `SELECT ${buildBucketStart(bucketSeconds)} AS ts, sum(sample_count) AS "sampleCount",
-      ${SUMMARY_COLUMNS}
-    FROM ${rollup.table}
-    WHERE device_key = (SELECT device_key FROM devices WHERE id = $1) AND ts BETWEEN $2 AND $3
-    GROUP BY 1 ORDER BY 1`,
-    [deviceId, from, to],
-  );
-  // The camel-case plugin would copy every bucket and summary.
-  const { rows } = await database.withoutPlugins().executeQuery<TelemetryBucket>(query);
-  return { from, to, bucketSeconds, buckets: rows };
+  const { rows } = await pool.query<BucketRow>({
+    name: `list-buckets-${range}`,
+    text: `SELECT to_epoch_ms(bucket_start) AS "startTime", sum(sample_count) AS "sampleCount",
+        ${SUMMARY_COLUMNS}
+      FROM ${rollup.table}, LATERAL (SELECT ${buildBucketStart(bucketSeconds)}) AS bucket (bucket_start)
+      WHERE device_key = (SELECT device_key FROM devices WHERE id = $1) AND ts BETWEEN $2 AND $3
+      GROUP BY bucket_start ORDER BY bucket_start`,
+    values: [deviceId, from, to],
+  });
+  return { from, to, bucketSeconds, buckets: rows.map(buildBucket) };
 }

@@ -48,6 +48,8 @@ export type TelemetrySamples = z.infer<typeof telemetrySamplesSchema>;
 const metricSummarySchema = z
   .object({ min: z.number(), avg: z.number(), max: z.number() })
   .meta({ id: 'MetricSummary' });
+export type MetricSummary = z.infer<typeof metricSummarySchema>;
+
 const optionalSummarySchema = z.union([metricSummarySchema, z.null()]);
 
 const telemetryBucketSchema = z

@@ -31,6 +31,6 @@ export async function getTelemetry(
   if (!device) throw new NotFoundError('Device', deviceId);
 
   return query.range
-    ? getTelemetryHistory(context.database, deviceId, query.range)
+    ? getTelemetryHistory(context.pool, deviceId, query.range)
     : getSamples(context, device, query);
 }
