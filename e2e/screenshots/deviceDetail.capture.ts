@@ -1,5 +1,5 @@
 import { test } from '@playwright/test';
-import { getVisibleText, goOffline } from '../support/phone';
+import { getVisibleText, goOffline, waitForReferenceData } from '../support/phone';
 import { captureDataStates, captureScreen, openDemo, waitUntilLoaded } from './capture';
 
 const isOverheated = (device) => device.activeAlerts.some(({ type }) => type === 'high_temp');
@@ -71,7 +71,7 @@ test('limits that are not set', async ({ page }) => {
 
 test('device detail from the offline index', async ({ page }) => {
   const session = await openDemo(page, 'engineer');
-  await page.waitForLoadState('networkidle');
+  await waitForReferenceData(page, ['deviceIndex']);
   await goOffline(page);
   await page.goto(`/${await findDevicePath(session, isOverheated)}`);
   await getVisibleText(page, 'Your phone is offline').waitFor();

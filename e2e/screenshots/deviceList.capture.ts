@@ -1,6 +1,7 @@
 import { test } from '@playwright/test';
-import { getVisibleText } from '../support/phone';
-import { captureDataStates, captureScreen, openDemo } from './capture';
+import { getDemoQrCode } from '../../dev/demo/demoDevices';
+import { getVisibleText, pressButton, scanCode } from '../support/phone';
+import { captureDataStates, captureScreen, openDemo, waitUntilLoaded } from './capture';
 
 test('device list', async ({ page }) => {
   await openDemo(page, 'engineer', 'devices');
@@ -18,4 +19,15 @@ test('device search', async ({ page }) => {
   await page.getByRole('searchbox').fill('XK-900');
   await getVisibleText(page, 'No results').waitFor();
   await captureScreen(page, 'device-list-no-results');
+});
+
+test('device picker', async ({ page }) => {
+  await openDemo(page, 'engineer', 'reports/new');
+  await waitUntilLoaded(page);
+  await captureScreen(page, 'device-picker');
+
+  await pressButton(page, 'Scan the QR label');
+  await scanCode(page, getDemoQrCode('AC-2024-002'));
+  await getVisibleText(page, 'Continue').waitFor();
+  await captureScreen(page, 'device-picker-scanned');
 });

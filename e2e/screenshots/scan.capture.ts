@@ -13,6 +13,7 @@ async function captureScan(page, serialNo, name) {
 test('scan as an engineer', async ({ page }) => {
   await openDemo(page, 'engineer', 'scan');
   await captureScan(page, 'AC-2024-001', 'scan-engineer');
+  await captureScan(page, 'AC-2027-116', 'scan-uncommissioned');
   await goOffline(page);
   await captureScan(page, 'AC-2024-024', 'scan-offline');
   await captureScan(page, 'AC-2019-999', 'scan-offline-not-registered');

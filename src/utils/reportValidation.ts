@@ -13,7 +13,7 @@ import {
 
 type Validation = { answer: Answer; error?: undefined } | { answer?: undefined; error: string };
 
-export type WarningContext = {
+type WarningContext = {
   template: ReportTemplate;
   fields: ReportFields;
   previousAnswers: AnswerRecord;

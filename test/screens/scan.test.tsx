@@ -29,3 +29,12 @@ it.each([
   await screen.findByText('Device not registered');
   expect(screen.queryAllByRole('button', { name: 'Register' })).toHaveLength(expectedCount);
 });
+
+it('offers an engineer to commission a device without a customer', async () => {
+  const device = buildDevice({ customerId: null, companyName: null });
+  await launchApp({ path: 'scan', records: { devices: [device] } });
+
+  await scanCode(device.qrCode);
+
+  expect(await screen.findByRole('button', { name: /Commission this/ })).toBeOnTheScreen();
+});

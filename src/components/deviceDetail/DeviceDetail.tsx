@@ -11,13 +11,13 @@ import { CONNECTION_STATUSES, getConnectionStatus } from '../../utils/deviceStat
 import type { Metric } from '../../utils/metrics';
 import { joinDetails } from '../../utils/text';
 import { IconButton } from '../controls/IconButton';
+import { CommissioningBanner } from '../devices/CommissioningBanner';
 import { StatusChip } from '../display/StatusChip';
 import { UnsentReportBanner } from '../reports/UnsentReportBanner';
 import { HistoryCard } from '../telemetry/HistoryCard';
 import { LivePanel } from '../telemetry/LivePanel';
 import { ActiveAlertBanners } from './ActiveAlertBanners';
 import { CollapsingHeaderLayout } from './CollapsingHeaderLayout';
-import { CommissioningBanner } from './CommissioningBanner';
 import { DeviceActionBar } from './DeviceActionBar';
 import { DeviceLinks } from './DeviceLinks';
 import { InformationCard } from './InformationCard';

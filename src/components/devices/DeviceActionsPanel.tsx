@@ -17,6 +17,7 @@ import { SheetPanel } from '../layout/SheetPanel';
 import { UnsentReportBanner } from '../reports/UnsentReportBanner';
 import type { FoundDevice } from '../scanner/LookupResult';
 import { StaleChip } from '../states/StaleChip';
+import { CommissioningBanner } from './CommissioningBanner';
 import { DeviceOverview } from './DeviceOverview';
 import { MaintenanceBanner } from './MaintenanceBanner';
 
@@ -77,6 +78,7 @@ export function DeviceActionsPanel({
   return (
     <SheetPanel>
       <DeviceOverview device={device} titleVariant="section" />
+      {'lat' in device && <CommissioningBanner device={device} />}
       <MaintenanceBanner dueDate={device.nextMaintenanceAt} />
       <UnsentReportBanner deviceId={device.id} />
       {indexedAt !== null && (

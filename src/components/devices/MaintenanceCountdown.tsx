@@ -48,7 +48,7 @@ export function MaintenanceCountdown({ device, today }: Props): ReactElement {
         fraction={countDaysBetween(lastDate, today) / countDaysBetween(lastDate, dueDate)}
         accessibilityLabel="Maintenance interval used"
       />
-      <Row isSpread>
+      <Row isSpread isWrapping>
         <Column gap="xxs">
           <AppText variant="caption" color={tones.neutral.text}>
             Last maintenance

@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../display/AppText';
+import { AppModal } from '../layout/AppModal';
 import { Row } from '../layout/Flex';
 
 type Props = { title: string; action?: ReactNode; onClose: () => void; children: ReactNode };
@@ -14,14 +15,7 @@ type Props = { title: string; action?: ReactNode; onClose: () => void; children:
 export function DarkModal({ title, action, onClose, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-modal
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <AppModal accessibilityLabel={title} onClose={onClose}>
       {/* On Android a modal is its own window, outside the app's gesture root. */}
       <GestureHandlerRootView style={[styles.frame, { paddingTop: top, paddingBottom: bottom }]}>
         <StatusBar style="light" />
@@ -45,7 +39,7 @@ export function DarkModal({ title, action, onClose, children }: Props): ReactEle
         </Row>
         {children}
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -2,10 +2,10 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../context/RuntimeContext';
 import type { CapturedFile, VideoCameraHandle } from '../../platform/mediaAdapter';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { MAX_VIDEO_SECONDS } from '../../utils/media';
-import { IconButton } from '../controls/IconButton';
 import { Banner } from '../display/Banner';
+import { TorchButton } from '../scanner/TorchButton';
 import { DarkMessage } from './DarkMessage';
 import { DarkModal } from './DarkModal';
 import { RecordingControls } from './RecordingControls';
@@ -55,14 +55,7 @@ export function VideoRecorder({ isMuted, onRecord, onClose }: Props): ReactEleme
       title="Record a video"
       // Leaving during a recording keeps what was recorded.
       onClose={startedAt === null ? onClose : handleStop}
-      action={
-        <IconButton
-          icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-          accessibilityLabel={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-          color={colors.textInverse}
-          onPress={() => setIsTorchOn(!isTorchOn)}
-        />
-      }
+      action={<TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
     >
       <View style={styles.preview}>
         <media.VideoCamera

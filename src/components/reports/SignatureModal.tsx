@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import * as Yup from 'yup';
 import { spacing } from '../../theme';
 import type { Signature } from '../../types/api';
@@ -7,6 +7,7 @@ import { buildTextSchema } from '../../utils/textSchema';
 import { Form } from '../forms/Form';
 import { FormTextField } from '../forms/FormTextField';
 import { SubmitButton } from '../forms/SubmitButton';
+import { AppModal } from '../layout/AppModal';
 import { BottomBar } from '../layout/BottomBar';
 import { Column } from '../layout/Flex';
 import { HeaderBar } from '../layout/HeaderBar';
@@ -32,14 +33,7 @@ type Props = { signerName: string; onSubmit: (signature: Signature) => void; onC
 
 export function SignatureModal({ signerName, onSubmit, onClose }: Props): ReactElement {
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="slide"
-      aria-modal
-      aria-label={TITLE}
-      onRequestClose={onClose}
-    >
+    <AppModal accessibilityLabel={TITLE} onClose={onClose}>
       <Screen>
         <HeaderBar title={TITLE} onBack={onClose} />
         <Form<Signature>
@@ -63,7 +57,7 @@ export function SignatureModal({ signerName, onSubmit, onClose }: Props): ReactE
           </BottomBar>
         </Form>
       </Screen>
-    </Modal>
+    </AppModal>
   );
 }
 

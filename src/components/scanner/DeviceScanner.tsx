@@ -5,7 +5,6 @@ import { usePlatform } from '../../context/RuntimeContext';
 import { useCameraPermission } from '../../hooks/scanner/useCameraPermission';
 import { useScannedCode } from '../../hooks/scanner/useScannedCode';
 import { colors } from '../../theme';
-import { IconButton } from '../controls/IconButton';
 import { Icon } from '../display/Icon';
 import { HeaderBar } from '../layout/HeaderBar';
 import { Screen } from '../layout/Screen';
@@ -13,6 +12,7 @@ import { type LookupRenderers, LookupResult } from './LookupResult';
 import { ScanFrame } from './ScanFrame';
 import { ScanPrompt } from './ScanPrompt';
 import { SerialEntrySheet } from './SerialEntrySheet';
+import { TorchButton } from './TorchButton';
 
 type Props = LookupRenderers & { title: string; onBack?: () => void };
 
@@ -32,16 +32,6 @@ export function DeviceScanner({ title, onBack, ...renderers }: Props): ReactElem
     acceptSerialNo(serialNo);
   }
 
-  const torchButton = (
-    <IconButton
-      icon="flashlight"
-      accessibilityLabel={isTorchOn ? 'Turn the torch off' : 'Turn the torch on'}
-      color={isTorchOn ? colors.text : colors.textInverse}
-      backgroundColor={isTorchOn ? colors.surface : colors.lightOverlay}
-      onPress={() => setIsTorchOn(!isTorchOn)}
-    />
-  );
-
   return (
     <Screen statusBarStyle="light" backgroundColor={colors.cameraBackground}>
       {isCameraActive && (
@@ -56,7 +46,7 @@ export function DeviceScanner({ title, onBack, ...renderers }: Props): ReactElem
           title={title}
           color={colors.textInverse}
           onBack={onBack}
-          actions={isCameraActive && torchButton}
+          actions={isCameraActive && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
         />
       </View>
       <View style={styles.viewfinder}>
