@@ -35,8 +35,13 @@ async function addSignature() {
   await pressButton('Add signature');
   const pad = screen.getByTestId('signature-pad');
   fireEvent(pad, 'layout', { nativeEvent: { layout: { width: 300 } } });
-  fireEvent(pad, 'responderGrant', { nativeEvent: { locationX: 10, locationY: 20 } });
-  fireEvent(pad, 'responderMove', { nativeEvent: { locationX: 350, locationY: -5 } });
+  fireEvent(pad, 'responderGrant', {
+    nativeEvent: { pageX: 26, pageY: 220, locationX: 10, locationY: 20 },
+  });
+  // The finger has left the pad, so the location is relative to another view.
+  fireEvent(pad, 'responderMove', {
+    nativeEvent: { pageX: 366, pageY: 195, locationX: 40, locationY: 30 },
+  });
   fireEvent(pad, 'responderRelease');
   await pressButton('Use signature');
   await screen.findByText('Signed by Chen Wei');

@@ -19,13 +19,22 @@ export function SignaturePad(): ReactElement {
   const [visibleStroke, setVisibleStroke] = useState<Stroke>([]);
   // Several touch events can arrive before the next render.
   const strokeRef = useRef<Stroke>([]);
+  // On Android, the location of a move is relative to whichever view is under the finger.
+  const padOriginRef = useRef({ x: 0, y: 0 });
 
   function addPoint({ nativeEvent }: GestureResponderEvent): void {
     const scale = SIGNATURE_CANVAS.width / padWidth;
-    const x = clampCoordinate(nativeEvent.locationX * scale, SIGNATURE_CANVAS.width);
-    const y = clampCoordinate(nativeEvent.locationY * scale, SIGNATURE_CANVAS.height);
+    const origin = padOriginRef.current;
+    const x = clampCoordinate((nativeEvent.pageX - origin.x) * scale, SIGNATURE_CANVAS.width);
+    const y = clampCoordinate((nativeEvent.pageY - origin.y) * scale, SIGNATURE_CANVAS.height);
     strokeRef.current = [...strokeRef.current, { x, y }];
     setVisibleStroke(strokeRef.current);
+  }
+
+  function startStroke(event: GestureResponderEvent): void {
+    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
+    padOriginRef.current = { x: pageX - locationX, y: pageY - locationY };
+    addPoint(event);
   }
 
   function endStroke(): void {
@@ -50,7 +59,7 @@ export function SignaturePad(): ReactElement {
         onLayout={({ nativeEvent }) => setPadWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
-        onResponderGrant={addPoint}
+        onResponderGrant={startStroke}
         onResponderMove={addPoint}
         onResponderRelease={endStroke}
         onResponderTerminate={endStroke}
