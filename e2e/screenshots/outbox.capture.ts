@@ -15,7 +15,10 @@ test('empty outbox', async ({ page }) => {
 });
 
 test('outbox with a failed and a waiting entry', async ({ page }) => {
-  await openDemo(page, 'engineer', 'alerts');
+  await openDemo(page, 'engineer');
+  await getVisibleText(page, /^\d+ open$/)
+    .first()
+    .click();
   await waitUntilLoaded(page);
   await page.route('**/acknowledge', (route) =>
     route.fulfill({ status: 404, json: { code: 'not_found' } }),

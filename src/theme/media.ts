@@ -1,5 +1,6 @@
 export const mediaSizes = {
   thumbnail: { small: 56, regular: 64 },
+  gridSkeleton: 224,
   recordButton: 76,
   recordSymbol: 58,
   stopSymbol: 30,

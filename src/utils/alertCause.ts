@@ -20,16 +20,20 @@ export function getLimitLabel(type: AlertType): string {
   return type === 'maintenance' ? 'Service at' : 'Limit';
 }
 
+export function isAlertOverdue({ status, dueDate }: Pick<Alert, 'status' | 'dueDate'>): boolean {
+  return status !== 'cleared' && dueDate !== null && dueDate < getToday();
+}
+
 /** Returns "104 °C" and "limit 100 °C". A part that the alert lacks is empty. */
 export function getAlertCauseParts({ type, status, measuredValue, limitValue, dueDate }: Alert): {
   finding: string;
   limit: string;
 } {
   const limitLabel = getLimitLabel(type).toLowerCase();
-  const isOverdue = status !== 'cleared' && dueDate !== null && dueDate < getToday();
   return {
     finding: joinDetails(
-      dueDate && `${isOverdue ? 'Overdue since' : 'Due'} ${formatDate(dueDate)}`,
+      dueDate &&
+        `${isAlertOverdue({ status, dueDate }) ? 'Overdue since' : 'Due'} ${formatDate(dueDate)}`,
       measuredValue !== null && formatAlertValue(type, measuredValue),
     ),
     limit: limitValue === null ? '' : `${limitLabel} ${formatAlertValue(type, limitValue)}`,

@@ -3,7 +3,12 @@ import type { ReactElement } from 'react';
 import { useAlertFault } from '../../hooks/alerts/useAlertTitle';
 import { tones } from '../../theme';
 import type { Alert } from '../../types/api';
-import { CONTROLLER_CAUSE, formatAlertValue, getLimitLabel } from '../../utils/alertCause';
+import {
+  CONTROLLER_CAUSE,
+  formatAlertValue,
+  getLimitLabel,
+  isAlertOverdue,
+} from '../../utils/alertCause';
 import { ALERT_TYPES } from '../../utils/alertTypes';
 import { formatDate } from '../../utils/dates';
 import { type Figure, FigureRow } from '../charts/FigureRow';
@@ -13,10 +18,17 @@ import { CardHeader } from '../display/CardHeader';
 
 type Props = { alert: Alert };
 
-function listFigures({ type, dueDate, measuredValue, limitValue }: Alert): Figure[] {
+function listFigures({ type, status, dueDate, measuredValue, limitValue }: Alert): Figure[] {
   const color = tones[ALERT_TYPES[type].tone].text;
   const figures: Figure[] = [];
-  if (dueDate !== null) figures.push({ label: 'Due date', value: formatDate(dueDate), color });
+  if (dueDate !== null) {
+    const value = formatDate(dueDate);
+    figures.push(
+      isAlertOverdue({ status, dueDate })
+        ? { label: 'Overdue since', value, color: tones.error.text }
+        : { label: 'Due date', value, color },
+    );
+  }
   if (measuredValue !== null) {
     const label = type === 'maintenance' ? 'Run hours' : 'Measured';
     figures.push({ label, value: formatAlertValue(type, measuredValue), color });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { DefectDetailSkeleton } from '../../components/defects/DefectDetailSkeleton';
 import { DefectStatusChip } from '../../components/defects/DefectStatusChip';
 import { AppText } from '../../components/display/AppText';
 import { Card } from '../../components/display/Card';
@@ -73,7 +74,9 @@ export function DefectDetailScreen({
         accessory={data && <DefectStatusChip defect={data} />}
         staleSince={resource.staleSince}
       />
-      <ResourceContent resource={resource}>{renderDefect}</ResourceContent>
+      <ResourceContent resource={resource} skeleton={<DefectDetailSkeleton />}>
+        {renderDefect}
+      </ResourceContent>
     </Screen>
   );
 }
