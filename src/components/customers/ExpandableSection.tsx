@@ -62,8 +62,8 @@ export function ExpandableSection<Item extends { id: string }>({
         <Banner
           icon="refresh"
           tone="neutral"
-          title={`Couldn't load the ${title.toLowerCase()}`}
-          message={`${describeError(error)} Tap to retry.`}
+          title="Couldn't load these. Retry"
+          message={describeError(error)}
           onPress={() => void resource.refetch()}
         />
       )}
