@@ -1,5 +1,5 @@
 import { test } from '@playwright/test';
-import { getVisibleText, goOffline, pressButton, signIn } from '../support/phone';
+import { getVisibleText, goOffline, isApiUrl, pressButton, signIn } from '../support/phone';
 import { captureScreen, openDemo } from './capture';
 
 test('sign-in', async ({ page }) => {
@@ -14,6 +14,13 @@ test('sign-in', async ({ page }) => {
   await goOffline(page);
   await pressButton(page, 'Sign in');
   await captureScreen(page, 'sign-in-failed');
+});
+
+test('sign-in after the session expired', async ({ page }) => {
+  await page.route(isApiUrl, (route) => route.fulfill({ status: 401, json: {} }));
+  await openDemo(page, 'engineer');
+  await getVisibleText(page, 'Your session has ended').waitFor();
+  await captureScreen(page, 'sign-in-expired');
 });
 
 test('profile', async ({ page }) => {

@@ -49,6 +49,15 @@ test('customer devices', async ({ page }) => {
   await captureScreen(page, 'customer-detail-devices');
 });
 
+test('customer that was never opened, offline', async ({ page }) => {
+  await openDemo(page, 'sales');
+  await page.waitForLoadState('networkidle');
+  await goOffline(page);
+  await pressButton(page, /^Harbor Foods/);
+  await getVisibleText(page, /^Stale/).waitFor();
+  await captureScreen(page, 'customer-detail-index-only');
+});
+
 test('follow-up form', async ({ page }) => {
   await openCustomer(page, 'acme');
   await pressButton(page, 'Add follow-up');

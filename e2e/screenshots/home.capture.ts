@@ -13,7 +13,7 @@ for (const loginName of ['sales', 'inspector']) {
     await getVisibleText(page, /^\d+ offline$/).waitFor();
     await captureScreen(page, `home-${loginName}`);
 
-    await getVisibleText(page, 'Certification').scrollIntoViewIfNeeded();
+    await getVisibleText(page, 'Fault codes, manuals').scrollIntoViewIfNeeded();
     await captureScreen(page, `home-${loginName}-tiles`);
   });
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePermission } from '../../context/AccountContext';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { colors, radii, spacing } from '../../theme';
 import type { HomeSummary } from '../../types/api';
 import { formatCompactCount } from '../../utils/numbers';
@@ -33,6 +34,7 @@ function CountButton({ label, count, totalCount, onPress }: CountButtonProps): R
 export function FleetCounts({ summary }: Props): ReactElement {
   const navigation = useNavigation();
   const canReadAlerts = usePermission('alerts.read');
+  const isNarrowScreen = useIsNarrowScreen();
   const deviceCounts = summary?.deviceCounts;
 
   return (
@@ -40,7 +42,7 @@ export function FleetCounts({ summary }: Props): ReactElement {
       <CountButton
         label="Online"
         count={deviceCounts?.online}
-        totalCount={deviceCounts?.total}
+        totalCount={isNarrowScreen ? undefined : deviceCounts?.total}
         onPress={() => navigation.navigate('DeviceList', { filter: 'online' })}
       />
       {canReadAlerts && (
