@@ -5,7 +5,7 @@ import { showRetryToast } from '../components/states/toast';
 import { ApiError, isRejection } from '../services/apiError';
 import { hasVisibleRecords } from '../sync/cache/queryCache';
 
-type QueryOutcome = { error: Error | null; hasData?: boolean; dataUpdatedAt: number };
+type QueryOutcome = { error: Error | null; dataUpdatedAt: number };
 
 // Not component state, because each poll replaces an error state with a skeleton and back.
 const notifiedRoutes = new WeakSet<object>();

@@ -62,7 +62,7 @@ export function ExpandableSection<Item extends { id: string }>({
         <Banner
           icon="refresh"
           tone="neutral"
-          title="Couldn't load these. Retry"
+          title="Tap to try again"
           message={describeError(error)}
           onPress={() => void resource.refetch()}
         />

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { usePlatform } from '../../context/RuntimeContext';
 import type { PositionFix } from '../../platform/locationAdapter';
 import {
@@ -6,6 +6,7 @@ import {
   fetchCommissioningOptions,
   type OptionKind,
 } from '../../services/commissioningService';
+import { deviceIndexQuery } from '../../sync/reference/deviceReference';
 import type { Commissioning, CommissioningOption, Device } from '../../types/api';
 import type { LocationFailure } from '../nearby/useUserLocation';
 import { type PagedResource, usePagedResource } from '../useResource';
@@ -27,8 +28,16 @@ export function useCommissioningOptions(
 }
 
 export function useCommissionDevice(deviceId: string): (values: Commissioning) => Promise<Device> {
-  return useServerMutation((values: Commissioning) => commissionDevice(deviceId, values))
-    .mutateAsync;
+  const queryClient = useQueryClient();
+
+  async function saveCommissioning(values: Commissioning): Promise<Device> {
+    const device = await commissionDevice(deviceId, values);
+    // The device index holds the customer's name.
+    void queryClient.prefetchQuery({ ...deviceIndexQuery, staleTime: 0 });
+    return device;
+  }
+
+  return useServerMutation(saveCommissioning).mutateAsync;
 }
 
 /** Requests a new fix. A recent one is not used, because it may be from the road to the site. */

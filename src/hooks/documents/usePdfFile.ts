@@ -43,7 +43,7 @@ export function usePdfFile(serverPath: string): PdfFile {
     queryFn: ({ signal }) => ensureLocalFile(signal),
     staleTime: Infinity,
   });
-  useRetryToast({ error, hasData: data !== undefined, dataUpdatedAt });
+  useRetryToast({ error, dataUpdatedAt });
 
   async function downloadAgain(): Promise<void> {
     await platform.files.deleteFile(localPath);

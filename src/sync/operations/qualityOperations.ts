@@ -17,6 +17,7 @@ import type {
 import { QUALITY_STAGES } from '../../utils/qualityStages';
 import { joinDetails } from '../../utils/text';
 import type { OperationDefinition, OperationDefinitions } from '../queue/types';
+import { deviceIndexQuery } from '../reference/deviceReference';
 
 export type QualityDevice = Pick<DeviceSummary, 'qrCode' | 'serialNo' | 'model' | 'isNewSeries'>;
 
@@ -66,6 +67,7 @@ function buildCommonDefinition(label: string): Omit<OperationDefinition<Describe
 export const qualityOperations: OperationDefinitions<QualityPayloads> = {
   createQualityFile: {
     ...buildCommonDefinition('New quality file'),
+    referenceQueryKey: deviceIndexQuery.queryKey,
     send: ({ id, qrCode, isRegistration, ...registration }) =>
       createQualityFile({ id, qrCode, registration: isRegistration ? registration : undefined }),
     openEditor: (navigation, { qrCode }) => navigation.navigate('QualityRegistration', { qrCode }),
