@@ -1,6 +1,6 @@
 import * as Yup from 'yup';
 
-export type ParsedNumber =
+type ParsedNumber =
   { kind: 'number'; value: number } | { kind: 'missing' } | { kind: 'invalid'; message: string };
 
 // "4,000" and "4.000" each mean 4 in one region and 4000 in another.

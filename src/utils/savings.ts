@@ -25,7 +25,7 @@ export const savingsSchema = Yup.object({
 type SavingsInputs = Yup.InferType<typeof savingsSchema>;
 export type SavingsFormValues = Record<keyof SavingsInputs, string>;
 
-export type Savings = SavingsInputs & {
+type Savings = SavingsInputs & {
   oldEnergyKwh: number;
   newEnergyKwh: number;
   savedEnergyKwh: number;
