@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useDeviceSearch } from '../../hooks/devices/useDeviceIndex';
+import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { useSearch } from '../../hooks/useSearch';
 import type { DeviceSummary } from '../../types/api';
 import { Button } from '../controls/Button';
@@ -26,6 +27,11 @@ export function DevicePicker({ purpose, onSelect }: Props): ReactElement {
   const search = useSearch();
   const devices = useDeviceSearch(search.query);
   const [isScanning, setIsScanning] = useState(false);
+
+  useAndroidBackButton(() => {
+    setIsScanning(false);
+    return isScanning;
+  });
 
   if (isScanning) {
     return (
