@@ -44,7 +44,7 @@ const BOUNDARY_VALUES = [
   ...[null, true, [], [[]], [null], {}, { length: 1 }],
 ];
 
-export const boundaryValueArbitrary = fc.constantFrom(...BOUNDARY_VALUES);
+const boundaryValueArbitrary = fc.constantFrom(...BOUNDARY_VALUES);
 
 const cursorArbitrary = fc
   .array(fc.oneof(boundaryValueArbitrary, fc.uuid()), { minLength: 1, maxLength: 3 })
