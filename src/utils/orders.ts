@@ -17,8 +17,8 @@ function matchesOrderSearch(order: ServiceOrder, searchText: string): boolean {
 }
 
 /** An order belongs to its engineer, or to the user who opened it until it has one. */
-function isOwnOrder({ engineerId, openedByName }: ServiceOrder, user: CurrentUser): boolean {
-  return engineerId === null ? openedByName === user.name : engineerId === user.id;
+function isOwnOrder({ engineerId, openedBy }: ServiceOrder, user: CurrentUser): boolean {
+  return (engineerId ?? openedBy) === user.id;
 }
 
 export function matchesOrderQuery(

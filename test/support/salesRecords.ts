@@ -64,6 +64,7 @@ export function buildOrder(overrides = {}) {
     engineerName: null,
     status: 'open',
     openedAt: new Date().toISOString(),
+    openedBy: null,
     openedByName: null,
     startedAt: null,
     closedAt: null,

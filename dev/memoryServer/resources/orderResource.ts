@@ -33,6 +33,7 @@ export const orderResource: MemoryResource<OrderRecords> = {
         engineerId: null,
         engineerName: null,
         openedAt: new Date().toISOString(),
+        openedBy: user.id,
         openedByName: user.name,
         startedAt: null,
         closedAt: null,

@@ -45,6 +45,7 @@ function selectOrders(
         'serviceOrders.closedBy',
         'serviceOrders.closingNote',
         userName.whereRef('users.id', '=', 'serviceOrders.engineerId').as('engineerName'),
+        'serviceOrders.openedBy',
         userName.whereRef('users.id', '=', 'serviceOrders.openedBy').as('openedByName'),
         userName.whereRef('users.id', '=', 'serviceOrders.closedBy').as('closedByName'),
       ];

@@ -33,6 +33,7 @@ export const orderSchema = z
     engineerName: z.string().nullable(),
     status: orderStatusSchema,
     openedAt: timestampSchema,
+    openedBy: idSchema.nullable(),
     openedByName: z.string().nullable(),
     startedAt: timestampSchema.nullable(),
     closedAt: timestampSchema.nullable(),
