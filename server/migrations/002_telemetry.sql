@@ -81,7 +81,8 @@ BEGIN
   );
 END $$;
 
--- ts is the start of the bucket. Free space in each page keeps the updates heap-only.
+-- ts is the start of the bucket. One batch can update every row of a page, and the updates stay
+-- heap-only only if the page has room for a second version of each.
 CREATE TABLE telemetry_rollups_5m (
   device_key integer NOT NULL,
   sample_count integer NOT NULL,
@@ -111,6 +112,6 @@ CREATE TABLE telemetry_rollups_5m (
   inverter_temp_c_max real,
   inverter_temp_c_count integer NOT NULL,
   PRIMARY KEY (device_key, ts)
-) WITH (fillfactor = 85);
+) WITH (fillfactor = 50);
 
-CREATE TABLE telemetry_rollups_1h (LIKE telemetry_rollups_5m INCLUDING ALL) WITH (fillfactor = 70);
+CREATE TABLE telemetry_rollups_1h (LIKE telemetry_rollups_5m INCLUDING ALL) WITH (fillfactor = 50);

@@ -20,6 +20,16 @@ export function sendJson<Result>(
   };
 }
 
+/** Sends text that is already the JSON form of `schema`. */
+export function sendJsonText(schema: z.ZodType): ResponseWriter<string> {
+  return {
+    ...sendJson(schema),
+    write: (_context, response, json) => {
+      response.type('json').send(json);
+    },
+  };
+}
+
 /** Sends `version` as the ETag, and answers 304 if the client already has that version. */
 export function sendVersionedJson<Result extends { version: string }>(
   schema: z.ZodType<Result>,

@@ -58,7 +58,7 @@ export async function listAlerts(
   const { items: keys, nextCursor } = await fetchPage(
     selectReadableAlerts(database, user, query)
       .select(['alerts.id', 'alerts.raisedAt'])
-      .where(buildHashedScopeFilter(user))
+      .where(query.deviceId === undefined ? buildHashedScopeFilter(user) : sql.lit(true))
       .where(buildOptionalFilter('alerts.status', query.status)),
     {
       direction: 'desc',

@@ -33,11 +33,24 @@ export function listDeviceSummaries(
   limit: number,
 ): Promise<DeviceSummary[]> {
   const isOwnDevice = sql`${user.id} IN (devices.responsible_engineer_id, customers.owner_user_id)`;
-  return selectDeviceSummaries(database, user)
-    .orderBy(sql`(${isOwnDevice}) IS TRUE`, 'desc')
-    .orderBy('devices.foldedSerialNo')
-    .limit(limit)
-    .execute();
+
+  // Two queries, so that the second reads the serial number index instead of sorting the fleet.
+  // They share a snapshot, so that a device that changes hands between them is listed once.
+  return database
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (transaction) => {
+      const query = selectDeviceSummaries(transaction, user).orderBy('devices.foldedSerialNo');
+      const ownDevices = await query
+        .where(sql`(${isOwnDevice})`, 'is', true)
+        .limit(limit)
+        .execute();
+      const otherDevices = await query
+        .where(sql`(${isOwnDevice})`, 'is not', true)
+        .limit(limit - ownDevices.length)
+        .execute();
+      return [...ownDevices, ...otherDevices];
+    });
 }
 
 /** Lists the devices of the customers that `user` owns whose maintenance is due, most urgent first. */

@@ -27,7 +27,7 @@ export type LookupFailure = keyof typeof LOOKUP_FAILURE_REASONS;
 
 type LookupResult = { status: LookupFailure } | ({ status: 'found' } & DeviceSnapshot);
 
-// LIMIT keeps the subquery a per-row index lookup. As a plain join, it may scan the whole fleet.
+// LIMIT keeps each subquery a per-row lookup. As a plain join, it may scan the whole fleet.
 const LOOK_UP_DEVICES_SQL = `
   SELECT device.*,
     rated_current_a AS "ratedCurrentA", min_pressure_bar AS "minPressureBar",
@@ -56,7 +56,9 @@ const LOOK_UP_DEVICES_SQL = `
     WHERE folded_serial_no = fold_text(address.serial_no)
     LIMIT 1
   ) AS device ON true
-  LEFT JOIN device_models USING (model)
+  LEFT JOIN LATERAL (
+    SELECT * FROM device_models WHERE model = device.model LIMIT 1
+  ) AS device_model ON true
   ORDER BY address.position`;
 
 /** Returns one result per address, in the same order. Serial numbers match in any letter case. */

@@ -64,7 +64,7 @@ function buildUnnest<Row>(columns: InputColumn<Row>[], parameterOffset: number):
 function buildArrayParameter<Row>(rows: Row[], [, sqlType, getValue]: InputColumn<Row>): unknown {
   const values = rows.map(getValue);
   if (sqlType === 'text' || sqlType === 'json') return values;
-  return `{${values.map((value) => value ?? 'NULL').join()}}`;
+  return `{${JSON.stringify(values).slice(1, -1)}}`;
 }
 
 function buildRollupUpsert({ table, bucketSeconds }: Rollup): string {

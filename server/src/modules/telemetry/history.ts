@@ -7,12 +7,7 @@ import {
   METRICS,
   type Rollup,
 } from './metrics.ts';
-import type {
-  MetricSummary,
-  TelemetryBucket,
-  TelemetryHistory,
-  TelemetryRange,
-} from './schemas.ts';
+import { type TelemetryHistory, telemetryHistorySchema, type TelemetryRange } from './schemas.ts';
 
 type Resolution = { dayCount: number; bucketSeconds: number; rollup: Rollup };
 
@@ -22,63 +17,60 @@ const RESOLUTIONS: Record<TelemetryRange, Resolution> = {
   '30d': { dayCount: 30, bucketSeconds: 7200, rollup: HOURLY_ROLLUP },
 };
 
-type MetricKey = (typeof METRICS)[number]['key'];
-
-type BucketRow = Record<`${MetricKey}${'Min' | 'Avg' | 'Max'}`, number | null> & {
-  startTime: number;
-  sampleCount: number;
-};
-
-// Flat columns, because building JSON objects takes PostgreSQL longer than the aggregation.
-const SUMMARY_COLUMNS = METRICS.map(
+const SUMMARIES_JSON = METRICS.map(
   ({ key, column, sqlType }) => `
-    min(${column}_min) AS "${key}Min",
-    (sum(${column}_sum) / nullif(sum(${column}_count), 0))::${sqlType} AS "${key}Avg",
-    max(${column}_max) AS "${key}Max"`,
+    ',"${key}":', CASE WHEN sum(${column}_count) = 0 THEN 'null' ELSE concat(
+      '{"min":', min(${column}_min),
+      ',"avg":', (sum(${column}_sum) / sum(${column}_count))::${sqlType},
+      ',"max":', max(${column}_max), '}'
+    ) END`,
 ).join();
 
-function buildSummary(
-  min: number | null,
-  avg: number | null,
-  max: number | null,
-): MetricSummary | null {
-  return min === null || avg === null || max === null ? null : { min, avg, max };
+/**
+ * Selects the buckets as comma-separated JSON objects. They hold no text to escape, and
+ * json_build_object would take longer than the aggregation.
+ */
+function buildBucketsSql({ bucketSeconds, rollup }: Resolution): string {
+  const bucketStart = buildBucketStart(bucketSeconds);
+  return `
+    SELECT array_to_string(ARRAY(
+      SELECT concat(
+        '{"ts":"', to_char(${bucketStart}, 'YYYY-MM-DD"T"HH24:MI:SS.MSZ'),
+        '","sampleCount":', sum(sample_count), ${SUMMARIES_JSON}, '}'
+      )
+      FROM ${rollup.table}
+      WHERE device_key = (SELECT device_key FROM devices WHERE id = $1) AND ts BETWEEN $2 AND $3
+      GROUP BY ${bucketStart} ORDER BY ${bucketStart}
+    ), ',') AS buckets`;
 }
 
-function buildBucket(row: BucketRow): TelemetryBucket {
-  return {
-    ts: new Date(row.startTime).toISOString(),
-    sampleCount: row.sampleCount,
-    pressureBar: buildSummary(row.pressureBarMin, row.pressureBarAvg, row.pressureBarMax),
-    tempC: buildSummary(row.tempCMin, row.tempCAvg, row.tempCMax),
-    currentA: buildSummary(row.currentAMin, row.currentAAvg, row.currentAMax),
-    freqHz: buildSummary(row.freqHzMin, row.freqHzAvg, row.freqHzMax),
-    runHours: buildSummary(row.runHoursMin, row.runHoursAvg, row.runHoursMax),
-    inverterTempC: buildSummary(row.inverterTempCMin, row.inverterTempCAvg, row.inverterTempCMax),
-  };
-}
-
-/** Reads the buckets of the `range` that ends at `endTime`. The caller checks access to the device. */
-export async function getTelemetryHistory(
+/**
+ * Reads the `range` that ends at `endTime` as the JSON text of a TelemetryHistory. Parsing and
+ * serializing it again would double the time of a request. The caller checks access to the device.
+ */
+export async function getTelemetryHistoryJson(
   pool: pg.Pool,
   deviceId: string,
   range: TelemetryRange,
   endTime: Date | string = new Date(),
-): Promise<TelemetryHistory> {
-  const { dayCount, bucketSeconds, rollup } = RESOLUTIONS[range];
+): Promise<string> {
+  const { dayCount, bucketSeconds } = RESOLUTIONS[range];
   const bucketMs = bucketSeconds * 1000;
   const to = new Date(endTime).toISOString();
   const startTime = Date.parse(to) - dayCount * DAY_MS;
   const from = new Date(Math.floor(startTime / bucketMs) * bucketMs).toISOString();
 
-  const { rows } = await pool.query<BucketRow>({
+  const { rows } = await pool.query<{ buckets: string }>({
     name: `list-buckets-${range}`,
-    text: `SELECT to_epoch_ms(bucket_start) AS "startTime", sum(sample_count) AS "sampleCount",
-        ${SUMMARY_COLUMNS}
-      FROM ${rollup.table}, LATERAL (SELECT ${buildBucketStart(bucketSeconds)}) AS bucket (bucket_start)
-      WHERE device_key = (SELECT device_key FROM devices WHERE id = $1) AND ts BETWEEN $2 AND $3
-      GROUP BY bucket_start ORDER BY bucket_start`,
+    text: buildBucketsSql(RESOLUTIONS[range]),
     values: [deviceId, from, to],
   });
-  return { from, to, bucketSeconds, buckets: rows.map(buildBucket) };
+  const buckets = rows[0]?.buckets ?? '';
+  return `{"from":"${from}","to":"${to}","bucketSeconds":${bucketSeconds},"buckets":[${buckets}]}`;
+}
+
+export async function getTelemetryHistory(
+  ...parameters: Parameters<typeof getTelemetryHistoryJson>
+): Promise<TelemetryHistory> {
+  return telemetryHistorySchema.parse(JSON.parse(await getTelemetryHistoryJson(...parameters)));
 }

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { sendJson } from '../../http/responses.ts';
+import { sendJsonText } from '../../http/responses.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { idParamsSchema } from '../../http/schemas.ts';
 import { requirePermission } from '../auth/guards.ts';
 import { telemetryHistorySchema, telemetryQuerySchema, telemetrySamplesSchema } from './schemas.ts';
-import { getTelemetry } from './service.ts';
+import { getTelemetryJson } from './service.ts';
 
 export const telemetryRoutes: Route[] = [
   defineRoute({
@@ -15,8 +15,8 @@ export const telemetryRoutes: Route[] = [
     guard: requirePermission('devices.read'),
     params: idParamsSchema,
     query: telemetryQuerySchema,
-    response: sendJson(z.union([telemetrySamplesSchema, telemetryHistorySchema])),
+    response: sendJsonText(z.union([telemetrySamplesSchema, telemetryHistorySchema])),
     handle: ({ context, principal, params, query }) =>
-      getTelemetry(context, principal, params.id, query),
+      getTelemetryJson(context, principal, params.id, query),
   }),
 ];

@@ -48,8 +48,6 @@ export type TelemetrySamples = z.infer<typeof telemetrySamplesSchema>;
 const metricSummarySchema = z
   .object({ min: z.number(), avg: z.number(), max: z.number() })
   .meta({ id: 'MetricSummary' });
-export type MetricSummary = z.infer<typeof metricSummarySchema>;
-
 const optionalSummarySchema = z.union([metricSummarySchema, z.null()]);
 
 const telemetryBucketSchema = z
@@ -64,7 +62,6 @@ const telemetryBucketSchema = z
     inverterTempC: optionalSummarySchema,
   })
   .meta({ id: 'TelemetryBucket' });
-export type TelemetryBucket = z.infer<typeof telemetryBucketSchema>;
 
 export const telemetryHistorySchema = z
   .object({

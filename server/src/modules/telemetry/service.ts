@@ -2,9 +2,9 @@ import type { Context } from '../../context.ts';
 import { NotFoundError } from '../../http/problems.ts';
 import { getOnlineThreshold } from '../devices/status.ts';
 import type { User } from '../users/schemas.ts';
-import { getTelemetryHistory } from './history.ts';
+import { getTelemetryHistoryJson } from './history.ts';
 import { findMonitoredDevice, listSamples, type MonitoredDevice } from './repository.ts';
-import type { TelemetryHistory, TelemetryQuery, TelemetrySamples } from './schemas.ts';
+import type { TelemetryQuery, TelemetrySamples } from './schemas.ts';
 
 const LIVE_WINDOW_MS = 10 * 60 * 1000;
 
@@ -21,16 +21,16 @@ async function getSamples(
   return { samples, lastSeenAt, online: lastSeenAt > getOnlineThreshold(), serverTime };
 }
 
-export async function getTelemetry(
+export async function getTelemetryJson(
   context: Context,
   user: User,
   deviceId: string,
   query: TelemetryQuery,
-): Promise<TelemetrySamples | TelemetryHistory> {
+): Promise<string> {
   const device = await findMonitoredDevice(context, user, deviceId);
   if (!device) throw new NotFoundError('Device', deviceId);
 
   return query.range
-    ? getTelemetryHistory(context.pool, deviceId, query.range)
-    : getSamples(context, device, query);
+    ? getTelemetryHistoryJson(context.pool, deviceId, query.range)
+    : JSON.stringify(await getSamples(context, device, query));
 }
