@@ -36,6 +36,12 @@ CREATE INDEX ON service_orders USING gin (search_text gin_trgm_ops);
 CREATE INDEX ON service_orders USING gin (folded_phone gin_trgm_ops);
 CREATE INDEX ON service_orders (folded_phone);
 
+-- With the default of 100 histogram entries, a rare search text can appear to match 1% of the
+-- rows, and the planner then scans by time instead of using the trigram indexes.
+ALTER TABLE service_orders
+  ALTER search_text SET STATISTICS 1000,
+  ALTER folded_phone SET STATISTICS 1000;
+
 CREATE FUNCTION set_order_search_text() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
   customer customers;

@@ -6,6 +6,7 @@ import { buildOptionalFilter } from '../../database/filters.ts';
 import { fetchPage, type Page } from '../../database/pagination.ts';
 import { buildSearchFilter, foldText } from '../../database/search.ts';
 import type { Tables } from '../../database/tables.ts';
+import { getScope } from '../auth/permissions.ts';
 import { buildScopeFilter } from '../auth/scope.ts';
 import type { User } from '../users/schemas.ts';
 import type {
@@ -138,7 +139,12 @@ export async function countDevices(
   today: string,
 ): Promise<DeviceCounts> {
   const scopeFilter = buildScopeFilter(user, 'devices.read', 'devices.customerId');
-  // Two queries, so that a count of the whole fleet needs no join: the planner removes an unused one.
+  const stateScopeFilter =
+    getScope(user.roles, 'devices.read') === 'all'
+      ? sql.lit(true)
+      : sql<SqlBool>`device_key = ANY (ARRAY(SELECT device_key FROM devices WHERE ${scopeFilter}))`;
+
+  // Two queries, because joining the whole fleet to its state takes longer than both counts.
   const [{ total, serviceDue }, { online }] = await Promise.all([
     database
       .selectFrom('devices')
@@ -150,10 +156,9 @@ export async function countDevices(
       .executeTakeFirstOrThrow(),
     database
       .selectFrom('deviceState')
-      .leftJoin('devices', 'devices.deviceKey', 'deviceState.deviceKey')
       .select(({ fn }) => fn.countAll<number>().as('online'))
       .where(buildStatusFilter('online', today))
-      .where(scopeFilter)
+      .where(stateScopeFilter)
       .executeTakeFirstOrThrow(),
   ]);
   return { total, online, serviceDue, offline: Math.max(0, total - online) };
