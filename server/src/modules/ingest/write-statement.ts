@@ -92,7 +92,7 @@ function buildRollupUpsert({ table, bucketSeconds }: Rollup): string {
 }
 
 // The device_state rows are locked first and in key order. Every other written row belongs to a
-// locked device, so concurrent batches cannot deadlock.
+// locked device, so concurrent batches cannot deadlock, and a new sample cannot conflict.
 const WRITE_SQL = `
   WITH states AS (
     SELECT * FROM ${buildUnnest(STATE_INPUT, 0)}
@@ -114,9 +114,12 @@ const WRITE_SQL = `
     SELECT *, from_epoch_ms(sample_time) AS ts
     FROM ${buildUnnest(SAMPLE_INPUT, STATE_INPUT.length)}
     WHERE device_key NOT IN (SELECT device_key FROM conflicts)
-  ), written_samples AS (
+  ), new_samples AS (
+    INSERT INTO telemetry_samples (device_key, ts, ${SAMPLE_COLUMNS.join()})
+    SELECT device_key, ts, ${SAMPLE_COLUMNS.join()} FROM samples WHERE is_new
+  ), extended_samples AS (
     INSERT INTO telemetry_samples AS stored (device_key, ts, ${SAMPLE_COLUMNS.join()})
-    SELECT device_key, ts, ${SAMPLE_COLUMNS.join()} FROM samples
+    SELECT device_key, ts, ${SAMPLE_COLUMNS.join()} FROM samples WHERE NOT is_new
     ON CONFLICT (device_key, ts) DO UPDATE
     SET ${SAMPLE_COLUMNS.map((name) => `${name} = coalesce(stored.${name}, excluded.${name})`).join()}
   ), five_minute_rollups AS (
