@@ -76,6 +76,9 @@ CREATE TABLE devices (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   -- Telemetry tables use this 4-byte key instead of the 16-byte id.
   device_key integer GENERATED ALWAYS AS IDENTITY UNIQUE,
+  -- Folded serial number and company name, so that a search reads one table. Set by triggers.
+  -- It is an early column because a scan decodes all columns before the one that it tests.
+  search_text text NOT NULL,
   serial_no text NOT NULL,
   folded_serial_no text COLLATE "C" NOT NULL GENERATED ALWAYS AS (fold_text(serial_no)) STORED
     CONSTRAINT devices_serial_no_key UNIQUE,
@@ -94,11 +97,10 @@ CREATE TABLE devices (
   -- The nextServiceRunHours answer of the last maintenance report.
   next_service_run_hours double precision,
   inspection_due_at date,
-  -- Folded serial number and company name, so that a search reads one table. Set by triggers.
-  search_text text NOT NULL,
   CHECK ((lat IS NULL) = (lng IS NULL))
 );
-CREATE INDEX ON devices (customer_id) INCLUDE (id, device_key, next_maintenance_at);
+CREATE INDEX ON devices (customer_id)
+  INCLUDE (id, device_key, next_maintenance_at, lat, lng, folded_serial_no);
 CREATE INDEX ON devices (next_maintenance_at);
 CREATE INDEX ON devices USING gin (search_text gin_trgm_ops);
 

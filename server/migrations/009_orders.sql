@@ -4,6 +4,11 @@ CREATE SEQUENCE service_order_numbers START 10001;
 
 CREATE TABLE service_orders (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- Folded order number, serial number and company name, and the customer's folded phone number,
+  -- so that a search reads one table. Set by triggers.
+  -- They come first because a scan decodes all columns before the one that it tests.
+  search_text text NOT NULL,
+  folded_phone text,
   order_no text NOT NULL DEFAULT 'PLN-' || nextval('service_order_numbers')
     CONSTRAINT service_orders_order_no_key UNIQUE,
   device_id uuid NOT NULL REFERENCES devices,
@@ -19,10 +24,6 @@ CREATE TABLE service_orders (
   closed_by uuid REFERENCES users,
   closed_at timestamptz(3),
   closing_note text,
-  -- Folded order number, serial number and company name, and the customer's folded phone number,
-  -- so that a search reads one table. Set by triggers.
-  search_text text NOT NULL,
-  folded_phone text,
   -- The prefix is reserved for generated numbers, so an import can neither take a future number
   -- nor overwrite an order that was opened in the app.
   CONSTRAINT service_orders_reserved_prefix CHECK ((order_no ILIKE 'PLN-%') = (opened_by IS NOT NULL))
