@@ -26,3 +26,8 @@ export function addDays(date: string, dayCount: number): string {
 export function formatDate(date: string): string {
   return displayDateFormat.format(new Date(date));
 }
+
+/** Keeps a phone whose clock runs ahead from dating a record in the future. */
+export function capAtCurrentTime(timestamp: string): string {
+  return new Date(Math.min(Date.parse(timestamp), Date.now())).toISOString();
+}

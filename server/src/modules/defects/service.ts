@@ -1,6 +1,7 @@
 import type { Context } from '../../context.ts';
 import { writeOnce } from '../../database/idempotency.ts';
 import { NotFoundError, ValidationError } from '../../http/problems.ts';
+import { capAtCurrentTime } from '../../utils/dates.ts';
 import { getDevice } from '../devices/service.ts';
 import type { Media } from '../media/schemas.ts';
 import { attachMedia } from '../media/service.ts';
@@ -24,12 +25,6 @@ function assertMediaCounts(media: Media[]): void {
   }
 }
 
-/** A phone whose clock runs ahead must not pin its defect to the top of the list. */
-function clampToNow(timestamp: string | undefined): string {
-  const time = timestamp === undefined ? Infinity : Date.parse(timestamp);
-  return new Date(Math.min(time, Date.now())).toISOString();
-}
-
 export async function createDefect(
   context: Context,
   user: User,
@@ -49,7 +44,7 @@ export async function createDefect(
       authorId: user.id,
       description,
       media: JSON.stringify(media),
-      createdAt: clampToNow(input.createdAt),
+      createdAt: capAtCurrentTime(input.createdAt ?? new Date().toISOString()),
     });
   });
   return getDefect(context, user, id);

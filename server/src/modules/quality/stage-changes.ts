@@ -1,5 +1,6 @@
 import type { Database } from '../../database/connection.ts';
 import { ConflictError, ValidationError } from '../../http/problems.ts';
+import { capAtCurrentTime } from '../../utils/dates.ts';
 import { attachMedia } from '../media/service.ts';
 import type { User } from '../users/schemas.ts';
 import { mergeNote } from './notes.ts';
@@ -20,10 +21,6 @@ export type StageChange<Body> = (context: StageContext, body: Body) => Promise<v
 function assertStageOpen({ stage, status }: StageRow): void {
   if (status === 'open') return;
   throw new ConflictError('stage_locked', `Stage ${stage} is complete and must be reopened first`);
-}
-
-function capAtCurrentTime(timestamp: string): string {
-  return new Date(Math.min(Date.parse(timestamp), Date.now())).toISOString();
 }
 
 export async function addPhoto(
