@@ -5,12 +5,16 @@ CREATE EXTENSION IF NOT EXISTS pg_trgm;
 -- Canonical form for comparing and searching text: NFKC, case-folded, whitespace collapsed.
 -- The ICU collation makes the result independent of the database's locale.
 -- lower(upper()) folds "ß" to "ss"; the final sigma is folded separately.
+-- ASCII text skips ICU, which takes most of the time.
 CREATE FUNCTION fold_text(value text) RETURNS text
-LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-RETURN replace(
-  btrim(regexp_replace(lower(upper(normalize(value, NFKC) COLLATE "und-x-icu")), '\s+', ' ', 'g')),
-  'ς', 'σ'
-);
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN btrim(regexp_replace(
+  CASE
+    WHEN octet_length(value) = length(value) THEN lower(value COLLATE "C") COLLATE "und-x-icu"
+    ELSE replace(lower(upper(normalize(value, NFKC) COLLATE "und-x-icu")), 'ς', 'σ')
+  END,
+  '\s+', ' ', 'g'
+));
 
 -- LIKE pattern for "contains search_text". Escaping follows folding because NFKC maps "％" to "%".
 CREATE FUNCTION build_search_pattern(search_text text) RETURNS text

@@ -12,6 +12,8 @@ export function runImportTransaction<Result>(
 ): Promise<Result> {
   return database.transaction().execute(async (transaction) => {
     await sql`SELECT pg_advisory_xact_lock(hashtext('imports'))`.execute(transaction);
+    // The search index merges its new entries in runs of work_mem.
+    await sql`SET LOCAL work_mem = '64MB'`.execute(transaction);
     await sql`SAVEPOINT before_import`.execute(transaction);
     const result = await write(transaction);
     if (dryRun) await sql`ROLLBACK TO SAVEPOINT before_import`.execute(transaction);
@@ -44,9 +46,11 @@ function buildRecordset(
   records: Record<string, unknown>[],
 ): Expression<unknown> {
   const sqlNames = columns.map((column) => [column, convertToSnakeCase(column)] as const);
-  const rows = records.map((record) =>
-    Object.fromEntries(sqlNames.map(([column, sqlName]) => [sqlName, record[column]])),
-  );
+  const rows = records.map((record) => {
+    const row: Record<string, unknown> = {};
+    for (const [column, sqlName] of sqlNames) row[sqlName] = record[column];
+    return row;
+  });
   return sql`json_populate_recordset(NULL::${sql.table(table)}, ${JSON.stringify(rows)})`;
 }
 
