@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import PgBoss from 'pg-boss';
 import type { Context } from '../context.ts';
 
@@ -10,13 +11,18 @@ export type ScheduledJob = {
 
 /** Runs each job on its schedule in exactly one of the processes that share the database. */
 export async function startScheduler(context: Context, jobs: ScheduledJob[]): Promise<PgBoss> {
-  const { config, logger } = context;
+  const { config, database, logger } = context;
   const scheduler = new PgBoss({ connectionString: config.databaseUrl, max: 2 });
   scheduler.on('error', (error) => logger.warn({ reason: error.message }, 'scheduler error'));
-  await scheduler.start();
+
+  // Creating a queue runs DDL, which deadlocks if several processes start at once.
+  await database.transaction().execute(async (transaction) => {
+    await sql`SELECT pg_advisory_xact_lock(hashtext('scheduler'))`.execute(transaction);
+    await scheduler.start();
+    for (const { name } of jobs) await scheduler.createQueue(name, { name, policy: 'stately' });
+  });
 
   for (const job of jobs) {
-    await scheduler.createQueue(job.name, { name: job.name, policy: 'stately' });
     await scheduler.schedule(job.name, job.cron, {}, { tz: config.timeZone });
     await scheduler.work(job.name, { pollingIntervalSeconds: 10 }, async () => {
       try {
