@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import {
   type ReactElement,
   useEffect,
@@ -12,7 +12,7 @@ import { WebView } from 'react-native-webview';
 import viewerPage from '../../../assets/generated/pdf-viewer.html';
 import { parseViewerEvent, type ViewerCommand } from '../../pdfViewer/messages';
 import { PDF_DIRECTORY, type PdfViewerProps } from '../documentAdapter';
-import { nativeFileStore } from './nativeFileStore';
+import { getFile, nativeFileStore } from './nativeFileStore';
 
 // iOS lets a WebView read one directory, which must hold both the page and the PDFs.
 const VIEWER_PATH = `${PDF_DIRECTORY}/viewer.html`;
@@ -58,7 +58,7 @@ export function NativePdfViewer({ ref, path, onEvent }: PdfViewerProps): ReactEl
   return (
     <WebView
       ref={webViewRef}
-      source={{ uri: new File(Paths.document, VIEWER_PATH).uri }}
+      source={{ uri: getFile(VIEWER_PATH).uri }}
       allowFileAccess
       allowFileAccessFromFileURLs
       allowingReadAccessToURL={new Directory(Paths.document, PDF_DIRECTORY).uri}
@@ -70,7 +70,7 @@ export function NativePdfViewer({ ref, path, onEvent }: PdfViewerProps): ReactEl
       setBuiltInZoomControls={false}
       // The system's font scale would shift the selectable text away from the drawn text.
       textZoom={100}
-      onLoad={() => sendCommand({ type: 'open', url: new File(Paths.document, path).uri })}
+      onLoad={() => sendCommand({ type: 'open', url: getFile(path).uri })}
       onMessage={({ nativeEvent }) => onEvent(parseViewerEvent(nativeEvent.data))}
       onError={handleCrash}
       onContentProcessDidTerminate={handleCrash}

@@ -3,15 +3,12 @@ import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { ApiError } from '../../services/apiError';
 import type { DocumentAdapter, DownloadRequest } from '../documentAdapter';
+import { getFile, prepareFile } from './nativeFileStore';
 import { NativePdfViewer } from './NativePdfViewer';
 
 // expo-file-system reports an HTTP status only in its message; Android's has the colon.
 const HTTP_STATUS_PATTERN = /response has status:? (\d{3})/;
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
-
-function getFile(path: string): File {
-  return new File(Paths.document, path);
-}
 
 function convertToApiError(error: unknown): ApiError {
   const status = HTTP_STATUS_PATTERN.exec(String(error))?.[1];
@@ -22,8 +19,7 @@ async function downloadFile(
   { uri, headers, signal, onProgress }: DownloadRequest,
   path: string,
 ): Promise<void> {
-  const file = getFile(path);
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  const file = prepareFile(path);
 
   let totalBytes = 0;
   try {

@@ -2,11 +2,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStore } from '../fileStore';
 
-function getFile(path: string): File {
+export function getFile(path: string): File {
   return new File(Paths.document, path);
 }
 
-function prepareFile(path: string): File {
+/** Returns the file at `path`, after creating its parent directories. */
+export function prepareFile(path: string): File {
   const file = getFile(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
