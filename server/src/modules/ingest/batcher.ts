@@ -1,8 +1,10 @@
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { Context } from '../../context.ts';
 import { RetryLaterError } from '../../http/problems.ts';
 
 const RETRY_AFTER_SECONDS = 2;
+const MAX_COLLECTION_MS = 10;
 
 type BatchLimits = {
   maxConcurrency: number;
@@ -20,7 +22,19 @@ type Queue<Item, Result> = {
   size: number;
   /** The newest batch, until it starts. */
   openBatch?: Batch<Item, Result>;
+  newestResult?: Promise<Result>;
 };
+
+/**
+ * A batch collects calls for at least one turn of the event loop and until the previous batch ends,
+ * because a statement's fixed cost exceeds that of its first 20 items.
+ */
+async function waitForMoreCalls(previousResult: Promise<unknown> | undefined): Promise<void> {
+  await Promise.race([
+    Promise.allSettled([previousResult, setImmediate()]),
+    setTimeout(MAX_COLLECTION_MS),
+  ]);
+}
 
 /**
  * Wraps `operation` so that calls which arrive while it is busy share one execution, and all
@@ -32,14 +46,16 @@ export function createBatcher<Item, Result>(
 ): BatchOperation<Item, Result> {
   const queuesByContext = new WeakMap<Context, Queue<Item, Result>>();
 
-  function scheduleBatch(context: Context, queue: Queue<Item, Result>): Batch<Item, Result> {
-    const items: Item[] = [];
-    // p-limit never starts a task synchronously, so the caller adds its items first.
-    const result = queue.limitConcurrency(() => {
+  async function runBatch(
+    context: Context,
+    queue: Queue<Item, Result>,
+    items: Item[],
+  ): Promise<Result> {
+    await waitForMoreCalls(queue.newestResult);
+    return queue.limitConcurrency(() => {
       if (queue.openBatch?.items === items) queue.openBatch = undefined;
       return operation(context, items);
     });
-    return { items, result };
   }
 
   return async (context, items) => {
@@ -54,7 +70,9 @@ export function createBatcher<Item, Result>(
     }
 
     if (!queue.openBatch || queue.openBatch.items.length + items.length > maxBatchSize) {
-      queue.openBatch = scheduleBatch(context, queue);
+      const batchItems: Item[] = [];
+      queue.newestResult = runBatch(context, queue, batchItems);
+      queue.openBatch = { items: batchItems, result: queue.newestResult };
     }
     queue.openBatch.items.push(...items);
     queue.size += items.length;

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Context } from '../../context.ts';
 import { DAY_MS } from '../../utils/dates.ts';
 import type { GatewayPrincipal } from '../gateways/schemas.ts';
@@ -12,6 +12,9 @@ import { telegrafSampleSchema } from './telegraf.ts';
 
 const MAX_CLOCK_SKEW_MINUTES = 5;
 const MAX_SAMPLE_AGE_DAYS = 35;
+
+const compiledSampleSchema = z.compile(sampleSchema);
+const compiledTelegrafSchema = z.compile(telegrafSampleSchema);
 
 // Small requests share one commit, and most of the connection pool stays free for the app.
 const storeSamplesBatched = createBatcher(storeSamples, {
@@ -94,7 +97,7 @@ export function ingestSamples(
   gateway: GatewayPrincipal,
   samples: unknown[],
 ): Promise<IngestResult> {
-  return storeBatch(context, validateBatch(context, gateway, samples, sampleSchema));
+  return storeBatch(context, validateBatch(context, gateway, samples, compiledSampleSchema));
 }
 
 export function ingestTelegrafMetrics(
@@ -102,6 +105,6 @@ export function ingestTelegrafMetrics(
   gateway: GatewayPrincipal,
   metrics: unknown[],
 ): Promise<IngestResult> {
-  const batch = validateBatch(context, gateway, metrics, telegrafSampleSchema);
+  const batch = validateBatch(context, gateway, metrics, compiledTelegrafSchema);
   return storeBatch(context, { ...batch, samples: mergeSimultaneousSamples(batch.samples) });
 }
