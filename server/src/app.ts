@@ -1,39 +1,38 @@
+import type { Server } from 'node:http';
 import compression from 'compression';
 import cors from 'cors';
-import express, { type Express, type Request, type Response } from 'express';
+import express from 'express';
 import helmet from 'helmet';
-import { pinoHttp } from 'pino-http';
 import type { Context } from './context.ts';
 import { handleError } from './http/error-handler.ts';
+import { createExpressServer } from './http/express-server.ts';
 import { shedExcessLoad } from './http/load-shedding.ts';
+import { logRequests } from './http/request-log.ts';
 import { createRouter } from './http/router.ts';
 import { routes } from './routes.ts';
 
-export function createApp(context: Context): Express {
+export function createApiServer(context: Context): Server {
   const { config, logger } = context;
   const app = express();
   app.set('trust proxy', config.trustProxy);
   app.set('etag', false);
 
+  app.use(logRequests(logger));
+  // helmet's other headers protect HTML pages and cookie sessions. This server has neither.
   app.use(
-    pinoHttp({
-      logger,
-      customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
-      wrapSerializers: false,
-      // Headers carry tokens and query strings carry customer data, so neither is logged.
-      serializers: {
-        req: (request: Request) => ({ method: request.method, path: request.path }),
-        // A database error's other properties can hold row values.
-        err: (error: Error) => ({ message: error.message, stack: error.stack }),
-        res: (response: Response) => ({ statusCode: response.statusCode }),
-      },
+    helmet.contentSecurityPolicy({
+      useDefaults: false,
+      directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
     }),
+    helmet.strictTransportSecurity(),
+    helmet.xContentTypeOptions(),
   );
-  app.use(helmet());
   app.use(compression({ level: 1 }));
-  app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['ETag', 'Retry-After'] }));
+  if (config.corsOrigins.length > 0) {
+    app.use(cors({ origin: config.corsOrigins, exposedHeaders: ['ETag', 'Retry-After'] }));
+  }
   app.use(shedExcessLoad());
   app.use(createRouter(context, routes));
   app.use(handleError);
-  return app;
+  return createExpressServer(app);
 }

@@ -1,4 +1,4 @@
-import { createApp } from './app.ts';
+import { createApiServer } from './app.ts';
 import { loadConfig } from './config.ts';
 import { createContext } from './context.ts';
 import { assertDatabaseIsMigrated } from './database/migrations.ts';
@@ -27,7 +27,7 @@ async function runServer(): Promise<void> {
 
   const scheduler = await startScheduler(context, scheduledJobs);
   const stopSignal = waitForStopSignal();
-  const server = await startHttpServer(createApp(context), config);
+  const server = await startHttpServer(createApiServer(context), config);
   logger.info({ address: server.address }, 'server listening');
 
   logger.info({ signal: await stopSignal }, 'server stopping');

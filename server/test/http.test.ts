@@ -43,6 +43,15 @@ it('refuses a cursor that the server did not issue', async () => {
   expect(response.body).toMatchObject({ status: 422, errors: [{ path: 'cursor' }] });
 });
 
+it('forbids browsers to run, frame or reinterpret a response', async () => {
+  const response = await createClient().get('/health');
+
+  expect(response.headers).toMatchObject({
+    'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+    'x-content-type-options': 'nosniff',
+  });
+});
+
 it('allows no cross-origin access by default', async () => {
   const response = await createClient().get('/health').set('Origin', 'https://example.com');
 

@@ -50,8 +50,7 @@ export function handleError(
   if (response.headersSent) return next(error);
 
   const problem = convertToProblem(error);
-  // pino-http logs response.err with the request.
-  if (problem.status >= 500 && error instanceof Error) response.err = error;
+  if (problem.status >= 500 && error instanceof Error) response.locals.error = error;
   if (problem.status === 401) response.set('WWW-Authenticate', 'Bearer');
   if (problem instanceof RetryLaterError) {
     response.set('Retry-After', String(problem.retryAfterSeconds));

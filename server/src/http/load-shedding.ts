@@ -18,7 +18,7 @@ export function shedExcessLoad(): RequestHandler {
       );
     }
     activeRequestCount += 1;
-    response.once('close', () => {
+    response.on('close', () => {
       activeRequestCount -= 1;
     });
     next();

@@ -1,12 +1,7 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener, type Server, type ServerResponse } from 'node:http';
+import type { Server, ServerResponse } from 'node:http';
 import type { Config } from '../config.ts';
 import { getErrorMessage, SetupError } from './setup-error.ts';
-
-/** Longer than a proxy's idle timeout, so that the proxy never reuses a closing connection. */
-const KEEP_ALIVE_TIMEOUT_MS = 125_000;
-/** Node's default of 5 minutes would abort a 50 MB video on a slow mobile connection. */
-const REQUEST_TIMEOUT_MS = 30 * 60_000;
 
 type HttpServer = {
   address: ReturnType<Server['address']>;
@@ -14,29 +9,22 @@ type HttpServer = {
   stop: () => Promise<void>;
 };
 
-export async function startHttpServer(
-  app: RequestListener,
-  { host, port }: Config,
-): Promise<HttpServer> {
-  const pendingResponses = new Set<ServerResponse>();
-  const server = createServer({
-    keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
-    requestTimeout: REQUEST_TIMEOUT_MS,
-  });
+export async function startHttpServer(server: Server, { host, port }: Config): Promise<HttpServer> {
+  // Not a Set: V8 keeps the entries that were deleted from it alive until a full collection.
+  const pendingResponses: ServerResponse[] = [];
 
   // server.close() alone waits for each keep-alive connection that was not idle when it was called.
   function closeConnectionsIfDrained(): void {
-    if (!server.listening && pendingResponses.size === 0) server.closeAllConnections();
+    if (!server.listening && pendingResponses.length === 0) server.closeAllConnections();
   }
 
-  server.on('request', (request, response) => {
+  server.prependListener('request', (_request, response) => {
     if (!server.listening) response.setHeader('Connection', 'close');
-    pendingResponses.add(response);
-    response.once('close', () => {
-      pendingResponses.delete(response);
+    pendingResponses.push(response);
+    response.on('close', () => {
+      pendingResponses.splice(pendingResponses.indexOf(response), 1);
       closeConnectionsIfDrained();
     });
-    app(request, response);
   });
 
   async function stop(): Promise<void> {

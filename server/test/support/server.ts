@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import supertest from 'supertest';
 import { afterAll, afterEach, inject, vi } from 'vitest';
-import { createApp } from '../../src/app.ts';
+import { createApiServer } from '../../src/app.ts';
 import { loadConfig } from '../../src/config.ts';
 import { createContext } from '../../src/context.ts';
 import { executeOnServer, getDatabaseUrl } from './postgres.ts';
@@ -20,7 +20,7 @@ export const environment = {
   LOG_LEVEL: 'error',
 };
 export const context = createContext(loadConfig(environment));
-export const server = createApp(context).listen(0, '127.0.0.1');
+export const server = createApiServer(context).listen(0, '127.0.0.1');
 await once(server, 'listening');
 
 export function createClient(token) {

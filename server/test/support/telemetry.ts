@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
-import { createApp } from '../../src/app.ts';
+import { createApiServer } from '../../src/app.ts';
 import { loadConfig } from '../../src/config.ts';
 import { createContext } from '../../src/context.ts';
 import { createAdminClient, createDevice, getNextSequenceNumber } from './factories.ts';
@@ -47,7 +47,7 @@ export async function sendSamples(samples, gateway = fleetGateway) {
 /** Starts a server that shares only the database, and returns a gateway client for it. */
 export async function connectToSecondServer() {
   const secondContext = createContext(loadConfig(environment));
-  const secondServer = createApp(secondContext).listen(0, '127.0.0.1');
+  const secondServer = createApiServer(secondContext).listen(0, '127.0.0.1');
   await once(secondServer, 'listening');
   onTestFinished(async () => {
     secondServer.close();
