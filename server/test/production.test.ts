@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { Agent, request as createRequest } from 'node:http';
 import { connect } from 'node:net';
@@ -9,7 +8,7 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { loadConfig } from '../src/config.ts';
 import { createSignedInClient, PASSWORD } from './support/factories.ts';
 import { expectOneErrorLine, runScript, spawnScript } from './support/installation.ts';
-import { executeOnServer, getDatabaseUrl } from './support/postgres.ts';
+import { createEmptyDatabase, getDatabaseUrl } from './support/postgres.ts';
 import { environment, server as testServer } from './support/server.ts';
 
 const { user } = await createSignedInClient();
@@ -43,15 +42,6 @@ async function beginSignIn({ url }) {
     const [response] = await once(request.end(JSON.stringify(credentials)), 'response');
     return { headers: response.headers, body: await json(response) };
   };
-}
-
-async function createEmptyDatabase(encoding = 'UTF8') {
-  const name = `plenum_test_empty_${randomUUID().slice(0, 8)}`;
-  await executeOnServer(
-    `CREATE DATABASE ${name} TEMPLATE template0 ENCODING '${encoding}' LOCALE 'C'`,
-  );
-  onTestFinished(() => executeOnServer(`DROP DATABASE ${name} WITH (FORCE)`));
-  return { DATABASE_URL: getDatabaseUrl(name) };
 }
 
 describe('startup', () => {

@@ -1,10 +1,5 @@
-import {
-  buildBucketStart,
-  FIVE_MINUTE_ROLLUP,
-  HOURLY_ROLLUP,
-  METRICS,
-  type Rollup,
-} from '../telemetry/metrics.ts';
+import { METRICS } from '../telemetry/metrics.ts';
+import { type Rollup, ROLLUPS } from '../telemetry/rollups.ts';
 import type { DeviceUpdate, SampleRow } from './device-update.ts';
 import { MEASUREMENT_FIELDS } from './measurements.ts';
 
@@ -82,13 +77,14 @@ function buildRollupUpsert({ table, bucketSeconds }: Rollup): string {
       ${column}_min = least(stored.${column}_min, excluded.${column}_min),
       ${column}_max = greatest(stored.${column}_max, excluded.${column}_max)`,
   );
-  return `
+  return `written_${table} AS (
     INSERT INTO ${table} AS stored (device_key, ts, sample_count, ${columns.join()})
-    SELECT device_key, ${buildBucketStart(bucketSeconds)}, count(*) FILTER (WHERE is_new),
-      ${aggregates.join()}
+    SELECT device_key, date_bin('${bucketSeconds} seconds', ts, 'epoch'),
+      count(*) FILTER (WHERE is_new), ${aggregates.join()}
     FROM samples GROUP BY 1, 2
     ON CONFLICT (device_key, ts) DO UPDATE
-    SET sample_count = stored.sample_count + excluded.sample_count, ${assignments.join()}`;
+    SET sample_count = stored.sample_count + excluded.sample_count, ${assignments.join()}
+  )`;
 }
 
 // The device_state rows are locked first and in key order. Every other written row belongs to a
@@ -122,11 +118,7 @@ const WRITE_SQL = `
     SELECT device_key, ts, ${SAMPLE_COLUMNS.join()} FROM samples WHERE NOT is_new
     ON CONFLICT (device_key, ts) DO UPDATE
     SET ${SAMPLE_COLUMNS.map((name) => `${name} = coalesce(stored.${name}, excluded.${name})`).join()}
-  ), five_minute_rollups AS (
-    ${buildRollupUpsert(FIVE_MINUTE_ROLLUP)}
-  ), hourly_rollups AS (
-    ${buildRollupUpsert(HOURLY_ROLLUP)}
-  )
+  ), ${Object.values(ROLLUPS).map(buildRollupUpsert).join()}
   SELECT device_key AS "deviceKey" FROM conflicts`;
 
 /**
