@@ -1,11 +1,15 @@
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import sharp, { type ResizeOptions } from 'sharp';
 import { InvalidFileError } from './problems.ts';
 
-const MAX_SIDE_PIXELS = 1600;
-const THUMBNAIL_SIDE_PIXELS = 320;
+type Rendition = { size: ResizeOptions; quality: number };
+
+const PHOTO: Rendition = {
+  size: { width: 1600, height: 1600, fit: 'inside', withoutEnlargement: true },
+  quality: 85,
+};
+const THUMBNAIL: Rendition = { size: { width: 320, height: 320 }, quality: 80 };
 const MAX_INPUT_PIXEL_COUNT = 52_000_000;
-const JPEG_QUALITY = 85;
 
 // sharp runs on libuv's four threads, which file I/O and password hashing also need.
 const limitConcurrency = pLimit(2);
@@ -29,20 +33,25 @@ async function assertPixelCount(filePath: string): Promise<void> {
   }
 }
 
-/** Re-encodes a photo as an upright JPEG. sharp omits all metadata, including the location. */
-export function encodePhoto(filePath: string): Promise<EncodedPhoto> {
-  return limitConcurrency(async () => {
-    await assertPixelCount(filePath);
+function encodeRendition(filePath: string, { size, quality }: Rendition): Promise<Buffer> {
+  return limitConcurrency(() =>
     // The default, 'warning', refuses intact JPEGs with harmless deviations from the standard.
-    const photo = await sharp(filePath, { autoOrient: true, failOn: 'error' })
-      .resize(MAX_SIDE_PIXELS, MAX_SIDE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+    sharp(filePath, { autoOrient: true, failOn: 'error' })
+      .resize(size)
       .flatten({ background: 'white' })
-      .jpeg({ quality: JPEG_QUALITY })
+      // Optimized Huffman tables nearly double the time, and save a photo a few percent.
+      .jpeg({ quality, optimiseCoding: false })
       .toBuffer()
-      .catch(throwCorruptPhoto);
-    const thumbnail = await sharp(photo)
-      .resize(THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS)
-      .toBuffer();
-    return { photo, thumbnail };
-  });
+      .catch(throwCorruptPhoto),
+  );
+}
+
+/** Re-encodes a photo as an upright JPEG. sharp omits all metadata, including the location. */
+export async function encodePhoto(filePath: string): Promise<EncodedPhoto> {
+  await assertPixelCount(filePath);
+  const [photo, thumbnail] = await Promise.all([
+    encodeRendition(filePath, PHOTO),
+    encodeRendition(filePath, THUMBNAIL),
+  ]);
+  return { photo, thumbnail };
 }
