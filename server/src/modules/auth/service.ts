@@ -45,17 +45,17 @@ export async function changePassword(
   client: { token: string; address: string },
 ): Promise<void> {
   const currentHash = await findPasswordHash(context.database, user.id);
-  const isCorrect = await limitPasswordAttempts(
-    context,
-    { account: user.id, address: client.address },
-    () => verifyPassword(currentHash, currentPassword),
-  );
+  const [isCorrect, passwordHash] = await Promise.all([
+    limitPasswordAttempts(context, { account: user.id, address: client.address }, () =>
+      verifyPassword(currentHash, currentPassword),
+    ),
+    hashPassword(newPassword),
+  ]);
   if (!isCorrect) {
     const error = { path: 'currentPassword', message: 'currentPassword is incorrect' };
     throw new ValidationError([error], 'incorrect_password');
   }
 
-  const passwordHash = await hashPassword(newPassword);
   await context.database.transaction().execute(async (transaction) => {
     await updateUserRow(transaction, user.id, { passwordHash });
     await deleteUserSessions(transaction, user.id, hashToken(client.token));
