@@ -21,8 +21,9 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // JIT compilation takes longer than any query of this server.
-    options: '-c timezone=UTC -c jit=off',
+    // JIT compilation takes longer than any query of this server. The default random_page_cost
+    // assumes a rotating disk, and makes a sales user's queries scan the whole fleet.
+    options: '-c timezone=UTC -c jit=off -c random_page_cost=1.1',
     types: createTypeParsers(),
   });
 
