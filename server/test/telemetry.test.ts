@@ -37,6 +37,26 @@ describe('samples', () => {
     expect(getTimestamps(samples)).toEqual([5, 10].map(getTimestamp));
   });
 
+  it('reads a since whose local date is a day after its UTC date', async () => {
+    const device = await createDevice();
+    const timestamps = ['2027-01-08T23:59:55.000Z', '2027-01-09T00:00:00.000Z'];
+    setCurrentTime('2027-01-09T00:00:01Z');
+    await sendSamples(timestamps.map((ts) => ({ serialNo: device.serialNo, ts, tempC: 80 })));
+
+    const { samples } = await fetchTelemetry(device, { since: '2027-01-09T07:59:50+08:00' });
+
+    expect(getTimestamps(samples)).toEqual(timestamps);
+  });
+
+  it('returns a sample from a gateway whose clock is ahead', async () => {
+    setCurrentTime(getTimestamp(0));
+    const device = await createDeviceWithSamples([240]);
+
+    const { samples } = await fetchTelemetry(device, { since: getTimestamp(0) });
+
+    expect(getTimestamps(samples)).toEqual([getTimestamp(240)]);
+  });
+
   it('defaults to the 10 minutes up to lastSeenAt', async () => {
     const device = await createDeviceWithSamples([0, 5, 600]);
 

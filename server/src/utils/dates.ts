@@ -17,9 +17,14 @@ export function getToday(timeZone: string): string {
   return format.format(new Date());
 }
 
+/** Returns the UTC date of `time`, in epoch milliseconds, as YYYY-MM-DD. */
+export function getUtcDate(time: number): string {
+  return new Date(time).toISOString().slice(0, 10);
+}
+
 /** Adds `dayCount` calendar days to a YYYY-MM-DD date. */
 export function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return getUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 /** Formats a YYYY-MM-DD date for users, such as "19 Jan 2027". */

@@ -1,12 +1,9 @@
 import { sql } from 'kysely';
 import pg from 'pg';
 import type { Database } from '../../database/connection.ts';
+import { getUtcDate } from '../../utils/dates.ts';
 
 const CHECK_VIOLATION = '23514';
-
-function getUtcDate(time: number): string {
-  return new Date(time).toISOString().slice(0, 10);
-}
 
 export function isMissingPartitionError(error: unknown): boolean {
   return (

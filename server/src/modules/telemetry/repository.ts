@@ -1,20 +1,20 @@
 import { sql } from 'kysely';
 import type pg from 'pg';
 import type { Context } from '../../context.ts';
+import { getUtcDate } from '../../utils/dates.ts';
 import { getScope } from '../auth/permissions.ts';
 import { buildScopeFilter } from '../auth/scope.ts';
 import type { User } from '../users/schemas.ts';
 import { METRICS } from './metrics.ts';
 import { MAX_RETURNED_SAMPLE_COUNT, type TelemetrySample } from './schemas.ts';
 
-export type MonitoredDevice = { deviceKey: number; lastSeenAt: string | null };
+export type MonitoredDevice = {
+  deviceKey: number;
+  lastSeenAt: string | null;
+  maxSampleTs: string | null;
+};
 
-// Not a named statement: its generic plan would lock every partition on each execution.
-const LIST_SAMPLES_SQL = `
-  SELECT ts, ${METRICS.map(({ key, column }) => `${column} AS "${key}"`).join()}
-  FROM telemetry_samples
-  WHERE device_key = $1 AND ts > $2 AND ts <= $3
-  ORDER BY ts DESC LIMIT ${MAX_RETURNED_SAMPLE_COUNT}`;
+const SAMPLE_COLUMNS = METRICS.map(({ key, column }) => `${column} AS "${key}"`).join();
 
 export async function findMonitoredDevice(
   { database, pool }: Context,
@@ -22,7 +22,7 @@ export async function findMonitoredDevice(
   deviceId: string,
 ): Promise<MonitoredDevice | undefined> {
   const query = sql`
-    SELECT device_key AS "deviceKey", last_seen_at AS "lastSeenAt"
+    SELECT device_key AS "deviceKey", last_seen_at AS "lastSeenAt", max_sample_ts AS "maxSampleTs"
     FROM devices LEFT JOIN device_state USING (device_key)
     WHERE id = ${deviceId} AND ${buildScopeFilter(user, 'devices.read', 'devices.customerId')}
   `.compile(database);
@@ -39,10 +39,20 @@ export async function findMonitoredDevice(
 /** Returns the newest samples after `since` and up to `until`, oldest first. */
 export async function listSamples(
   pool: pg.Pool,
-  deviceKey: number,
+  { deviceKey, maxSampleTs }: MonitoredDevice,
   since: string,
   until = 'infinity',
 ): Promise<TelemetrySample[]> {
-  const { rows } = await pool.query<TelemetrySample>(LIST_SAMPLES_SQL, [deviceKey, since, until]);
+  // A reused plan locks every partition that the statement's text does not exclude. So the text
+  // names the first day, and only today's statement, which live polls use, is prepared.
+  // maxSampleTs excludes no sample, but lets the planner skip the days since a device went offline.
+  const firstDate = getUtcDate(Date.parse(since));
+  const { rows } = await pool.query<TelemetrySample>({
+    name: firstDate === getUtcDate(Date.now()) ? `list-samples-${firstDate}` : undefined,
+    text: `SELECT ts, ${SAMPLE_COLUMNS} FROM telemetry_samples
+      WHERE device_key = $1 AND ts >= '${firstDate} UTC' AND ts > $2 AND ts <= $3 AND ts <= $4
+      ORDER BY ts DESC LIMIT ${MAX_RETURNED_SAMPLE_COUNT}`,
+    values: [deviceKey, since, until, maxSampleTs],
+  });
   return rows.reverse();
 }

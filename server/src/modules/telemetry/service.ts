@@ -10,14 +10,15 @@ const LIVE_WINDOW_MS = 10 * 60 * 1000;
 
 async function getSamples(
   { pool }: Context,
-  { deviceKey, lastSeenAt }: MonitoredDevice,
+  device: MonitoredDevice,
   query: TelemetryQuery,
 ): Promise<TelemetrySamples> {
+  const { lastSeenAt } = device;
   const serverTime = new Date().toISOString();
   if (lastSeenAt === null) return { samples: [], lastSeenAt, online: false, serverTime };
 
   const since = query.since ?? new Date(Date.parse(lastSeenAt) - LIVE_WINDOW_MS).toISOString();
-  const samples = await listSamples(pool, deviceKey, since, query.until);
+  const samples = await listSamples(pool, device, since, query.until);
   return { samples, lastSeenAt, online: lastSeenAt > getOnlineThreshold(), serverTime };
 }
 
