@@ -73,6 +73,18 @@ describe('attempt limit', () => {
 });
 
 describe('session', () => {
+  it('identifies each of many simultaneous requests by its own token', async () => {
+    const clients = await Promise.all(Array.from({ length: 20 }, () => createSignedInClient()));
+    const unknownClient = createClient('unknown');
+
+    const responses = await Promise.all(
+      [...clients, unknownClient].map((client) => client.get('/auth/me')),
+    );
+
+    const expectedUserIds = [...clients.map(({ user }) => user.id), undefined];
+    expect(responses.map(({ body }) => body.id)).toEqual(expectedUserIds);
+  });
+
   it('is revoked by sign-out', async () => {
     const client = await createSignedInClient();
 

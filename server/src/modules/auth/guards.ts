@@ -4,11 +4,13 @@ import { ForbiddenError, UnauthorizedError } from '../../http/problems.ts';
 import type { Guard } from '../../http/route.ts';
 import type { User } from '../users/schemas.ts';
 import { hasPermission, type Permission, ROLES } from './permissions.ts';
-import { findSessionUser } from './repository.ts';
-import { hashToken, readBearerToken } from './tokens.ts';
+import { findSessionUsers } from './repository.ts';
+import { createTokenLookup } from './token-lookup.ts';
 
-async function authenticateUser({ pool }: Context, request: Request): Promise<User> {
-  const user = await findSessionUser(pool, hashToken(readBearerToken(request)));
+const findUser = createTokenLookup(findSessionUsers);
+
+async function authenticateUser(context: Context, request: Request): Promise<User> {
+  const user = await findUser(context, request);
   if (!user) throw new UnauthorizedError('invalid_token', 'The token is expired or revoked');
   return user;
 }

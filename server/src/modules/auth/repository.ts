@@ -1,7 +1,8 @@
-import type pg from 'pg';
+import type { Context } from '../../context.ts';
 import type { Database } from '../../database/connection.ts';
 import { DAY_MS } from '../../utils/dates.ts';
 import type { User } from '../users/schemas.ts';
+import type { TokenHolder } from './token-lookup.ts';
 
 const SESSION_LIFETIME_MS = 30 * DAY_MS;
 
@@ -28,16 +29,20 @@ export async function extendSession(database: Database, tokenHash: Buffer): Prom
     .execute();
 }
 
-/** Prepared because every request runs it. Never cached, so a revocation applies immediately. */
-export async function findSessionUser(pool: pg.Pool, tokenHash: Buffer): Promise<User | undefined> {
-  const { rows } = await pool.query<User>({
-    name: 'find-session-user',
-    text: `SELECT id, name, email, phone, roles, is_active AS "isActive", created_at AS "createdAt"
-      FROM users
-      WHERE is_active AND id = (SELECT user_id FROM sessions WHERE token_hash = $1 AND expires_at > $2)`,
-    values: [tokenHash, new Date().toISOString()],
+/** Returns the active user of each unexpired session. Prepared because every request runs it. */
+export async function findSessionUsers(
+  { pool }: Context,
+  tokenHashes: Buffer[],
+): Promise<TokenHolder<User>[]> {
+  const { rows } = await pool.query<TokenHolder<User>>({
+    name: 'find-session-users',
+    text: `SELECT token_hash AS "tokenHash", id, name, email, phone, roles,
+        is_active AS "isActive", created_at AS "createdAt"
+      FROM sessions JOIN users ON users.id = user_id
+      WHERE token_hash = ANY ($1) AND expires_at > $2 AND is_active`,
+    values: [tokenHashes, new Date().toISOString()],
   });
-  return rows[0];
+  return rows;
 }
 
 export async function deleteSession(database: Database, tokenHash: Buffer): Promise<void> {

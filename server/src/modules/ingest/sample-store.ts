@@ -5,7 +5,7 @@ import { computeDeviceUpdate, type DeviceUpdate, type ReceivedSample } from './d
 import { findStoredMeasurements, writeDeviceUpdates } from './repository.ts';
 
 /** The samples that were not stored, each with its cause. */
-type SkippedSamples = Map<ReceivedSample, LookupFailure | 'duplicate'>;
+export type SkippedSamples = Map<ReceivedSample, LookupFailure | 'duplicate'>;
 
 type DeviceBatch = { device: DeviceSnapshot; samples: ReceivedSample[] };
 

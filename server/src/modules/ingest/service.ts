@@ -2,11 +2,10 @@ import { z } from 'zod';
 import type { Context } from '../../context.ts';
 import { DAY_MS } from '../../utils/dates.ts';
 import type { GatewayPrincipal } from '../gateways/schemas.ts';
-import { createBatcher } from './batcher.ts';
 import { LOOKUP_FAILURE_REASONS } from './device-lookup.ts';
 import type { ReceivedSample } from './device-update.ts';
 import { buildMeasurement, mergeMeasurements } from './measurements.ts';
-import { storeSamples } from './sample-store.ts';
+import { enqueueSamples } from './sample-queue.ts';
 import { type IngestResult, type Sample, sampleSchema } from './schemas.ts';
 import { telegrafSampleSchema } from './telegraf.ts';
 
@@ -15,13 +14,6 @@ const MAX_SAMPLE_AGE_DAYS = 35;
 
 const compiledSampleSchema = z.compile(sampleSchema);
 const compiledTelegrafSchema = z.compile(telegrafSampleSchema);
-
-// Small requests share one commit, and most of the connection pool stays free for the app.
-const storeSamplesBatched = createBatcher(storeSamples, {
-  maxConcurrency: 3,
-  maxBatchSize: 1000,
-  maxQueueSize: 50_000,
-});
 
 /** `index` is the sample's position in the request. */
 type IndexedSample = ReceivedSample & { index: number };
@@ -65,7 +57,7 @@ function validateBatch(
 }
 
 async function storeBatch(context: Context, batch: ValidatedBatch): Promise<IngestResult> {
-  const skippedSamples = await storeSamplesBatched(context, batch.samples);
+  const skippedSamples = await enqueueSamples(context, batch.samples);
 
   const rejectedSamples = [...batch.rejectedSamples];
   let acceptedCount = 0;

@@ -1,17 +1,13 @@
 import { setImmediate, setTimeout } from 'node:timers/promises';
 import pLimit, { type LimitFunction } from 'p-limit';
-import type { Context } from '../../context.ts';
-import { RetryLaterError } from '../../http/problems.ts';
+import type { Context } from '../context.ts';
 
-const RETRY_AFTER_SECONDS = 2;
 const MAX_COLLECTION_MS = 10;
 
 type BatchLimits = {
   maxConcurrency: number;
   /** Calls are combined up to this many items. A larger call is a batch of its own. */
   maxBatchSize: number;
-  /** The number of waiting and running items beyond which a call throws RetryLaterError. */
-  maxQueueSize: number;
 };
 
 type BatchOperation<Item, Result> = (context: Context, items: Item[]) => Promise<Result>;
@@ -19,15 +15,14 @@ type Batch<Item, Result> = { items: Item[]; result: Promise<Result> };
 
 type Queue<Item, Result> = {
   limitConcurrency: LimitFunction;
-  size: number;
   /** The newest batch, until it starts. */
   openBatch?: Batch<Item, Result>;
   newestResult?: Promise<Result>;
 };
 
 /**
- * A batch collects calls for at least one turn of the event loop and until the previous batch ends,
- * because a statement's fixed cost exceeds that of its first 20 items.
+ * Waits for one turn of the event loop and for the previous batch, but at most MAX_COLLECTION_MS.
+ * Batches that start at once hold so few items that each statement's fixed cost dominates.
  */
 async function waitForMoreCalls(previousResult: Promise<unknown> | undefined): Promise<void> {
   await Promise.race([
@@ -42,7 +37,7 @@ async function waitForMoreCalls(previousResult: Promise<unknown> | undefined): P
  */
 export function createBatcher<Item, Result>(
   operation: BatchOperation<Item, Result>,
-  { maxConcurrency, maxBatchSize, maxQueueSize }: BatchLimits,
+  { maxConcurrency, maxBatchSize }: BatchLimits,
 ): BatchOperation<Item, Result> {
   const queuesByContext = new WeakMap<Context, Queue<Item, Result>>();
 
@@ -58,16 +53,9 @@ export function createBatcher<Item, Result>(
     });
   }
 
-  return async (context, items) => {
-    const queue = queuesByContext.get(context) ?? {
-      limitConcurrency: pLimit(maxConcurrency),
-      size: 0,
-    };
+  return (context, items) => {
+    const queue = queuesByContext.get(context) ?? { limitConcurrency: pLimit(maxConcurrency) };
     queuesByContext.set(context, queue);
-    if (queue.size + items.length > maxQueueSize) {
-      const detail = `The ingest queue is at its limit of ${maxQueueSize} items`;
-      throw new RetryLaterError(503, 'ingest_overloaded', detail, RETRY_AFTER_SECONDS);
-    }
 
     if (!queue.openBatch || queue.openBatch.items.length + items.length > maxBatchSize) {
       const batchItems: Item[] = [];
@@ -75,11 +63,6 @@ export function createBatcher<Item, Result>(
       queue.openBatch = { items: batchItems, result: queue.newestResult };
     }
     queue.openBatch.items.push(...items);
-    queue.size += items.length;
-    try {
-      return await queue.openBatch.result;
-    } finally {
-      queue.size -= items.length;
-    }
+    return queue.openBatch.result;
   };
 }
