@@ -34,12 +34,13 @@ export async function findSessionUsers(
   { pool }: Context,
   tokenHashes: Buffer[],
 ): Promise<TokenHolder<User>[]> {
+  // The subquery hides the array's length, for which PostgreSQL would plan each execution anew.
   const { rows } = await pool.query<TokenHolder<User>>({
     name: 'find-session-users',
     text: `SELECT token_hash AS "tokenHash", id, name, email, phone, roles,
         is_active AS "isActive", created_at AS "createdAt"
       FROM sessions JOIN users ON users.id = user_id
-      WHERE token_hash = ANY ($1) AND expires_at > $2 AND is_active`,
+      WHERE token_hash = ANY ((SELECT $1::bytea[])::bytea[]) AND expires_at > $2 AND is_active`,
     values: [tokenHashes, new Date().toISOString()],
   });
   return rows;

@@ -27,7 +27,8 @@ export type LookupFailure = keyof typeof LOOKUP_FAILURE_REASONS;
 
 type LookupResult = { status: LookupFailure } | ({ status: 'found' } & DeviceSnapshot);
 
-// LIMIT keeps each subquery a per-row lookup. As a plain join, it may scan the whole fleet.
+// LIMIT keeps each lateral join a per-row lookup. As a plain join, it may scan the whole fleet.
+// The arrays are subqueries, because PostgreSQL plans each execution anew if it sees a short one.
 const LOOK_UP_DEVICES_SQL = `
   SELECT device.*,
     rated_current_a AS "ratedCurrentA", min_pressure_bar AS "minPressureBar",
@@ -40,7 +41,8 @@ const LOOK_UP_DEVICES_SQL = `
       WHEN device.id IS NULL THEN 'not_registered'
       ELSE 'found'
     END AS status
-  FROM unnest($1::text[], $2::uuid[]) WITH ORDINALITY AS address (serial_no, gateway_id, position)
+  FROM unnest((SELECT $1::text[]), (SELECT $2::uuid[]))
+    WITH ORDINALITY AS address (serial_no, gateway_id, position)
   LEFT JOIN LATERAL (
     SELECT id, model, device_key AS "deviceKey", is_new_series AS "isNewSeries",
       next_service_run_hours AS "nextServiceRunHours",
