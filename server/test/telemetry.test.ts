@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { getTelemetryHistory } from '../src/modules/telemetry/history.ts';
 import { telemetryJobs } from '../src/modules/telemetry/jobs.ts';
@@ -23,6 +24,25 @@ async function createDeviceWithSamples(offsets) {
 
 function getTimestamps(rows) {
   return rows.map((row) => row.ts);
+}
+
+/** Computes the expected buckets of `samples`, which must have distinct timestamps. */
+function summarizeTemperatures(samples, bucketSeconds) {
+  const getBucketTs = ({ ts }) =>
+    new Date(Date.parse(ts) - (Date.parse(ts) % (bucketSeconds * 1000))).toISOString();
+  return [...new Set(samples.map(getBucketTs))].sort().map((ts) => {
+    const values = samples.filter((sample) => getBucketTs(sample) === ts).map(({ tempC }) => tempC);
+    const average = values.reduce((sum, value) => sum + value) / values.length;
+    return {
+      ts,
+      sampleCount: values.length,
+      tempC: {
+        min: Math.min(...values),
+        avg: expect.closeTo(average, 4),
+        max: Math.max(...values),
+      },
+    };
+  });
 }
 
 describe('samples', () => {
@@ -113,6 +133,35 @@ describe.each(RANGES)('%s history', (range) => {
         currentA: null,
       },
     ]);
+  });
+
+  it('adds a late sample to a bucket that newer samples follow', async () => {
+    const device = await createDeviceWithSamples([0, 2 * HOUR_SECONDS]);
+
+    await sendSamples([buildSample(device, 5, { tempC: 90 })]);
+
+    expect((await fetchTelemetry(device, { range })).buckets).toMatchObject([
+      { sampleCount: 2, tempC: { max: 90 } },
+      { sampleCount: 1 },
+    ]);
+  });
+
+  it('equals the samples, whatever their order, batches and repeats', async () => {
+    const minuteArbitrary = fc.integer({ min: -240, max: 200 });
+    const batchesArbitrary = fc.array(fc.array(minuteArbitrary, { maxLength: 6 }));
+
+    const property = fc.asyncProperty(batchesArbitrary, async (batches) => {
+      const device = await createDevice();
+      const buildSampleAt = (minute) =>
+        buildSample(device, minute * 60, { tempC: 80 + (minute % 17) });
+      for (const minutes of batches) await sendSamples(minutes.map(buildSampleAt));
+
+      const { buckets, bucketSeconds } = await fetchTelemetry(device, { range });
+
+      const samples = [...new Set(batches.flat())].map(buildSampleAt);
+      expect(buckets).toMatchObject(summarizeTemperatures(samples, bucketSeconds));
+    });
+    await fc.assert(property, { numRuns: 50, seed: 1 });
   });
 
   it('keeps a single-sample spike as the maximum', async () => {

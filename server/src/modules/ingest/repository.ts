@@ -4,6 +4,7 @@ import type { Context } from '../../context.ts';
 import { getToday } from '../../utils/dates.ts';
 import { createPartitions, isMissingPartitionError } from '../telemetry/partitions.ts';
 import { changesAlerts, writeAlertChanges } from './alert-writer.ts';
+import { changesChartBuckets, writeChartBuckets } from './bucket-writer.ts';
 import type { DeviceUpdate } from './device-update.ts';
 import { type Measurement, MEASUREMENT_FIELDS } from './measurements.ts';
 import { buildWriteStatement } from './write-statement.ts';
@@ -42,10 +43,12 @@ async function executeWrite(
   updates: DeviceUpdate[],
 ): Promise<Set<number>> {
   const statement = buildWriteStatement(updates);
-  const alertUpdates = updates.filter(changesAlerts);
+  const multiStatementUpdates = updates.filter(
+    (update) => changesAlerts(update) || changesChartBuckets(update),
+  );
 
-  // Most batches change no alert. Their one statement is atomic without a transaction block.
-  if (alertUpdates.length === 0) {
+  // Most batches need one statement, which is atomic without a transaction block.
+  if (multiStatementUpdates.length === 0) {
     const { rows } = await pool.query<DeviceKeyRow>(statement);
     return new Set(rows.map(({ deviceKey }) => deviceKey));
   }
@@ -55,7 +58,10 @@ async function executeWrite(
       CompiledQuery.raw(statement.text, statement.values),
     );
     const conflictKeys = new Set(rows.map(({ deviceKey }) => deviceKey));
-    const writtenUpdates = alertUpdates.filter(({ device }) => !conflictKeys.has(device.deviceKey));
+    const writtenUpdates = multiStatementUpdates.filter(
+      ({ device }) => !conflictKeys.has(device.deviceKey),
+    );
+    await writeChartBuckets(transaction, writtenUpdates);
     await writeAlertChanges(transaction, writtenUpdates, getToday(config.timeZone));
     return conflictKeys;
   });

@@ -1,5 +1,5 @@
+import { ROLLUP_SECONDS } from '../telemetry/buckets.ts';
 import { METRICS } from '../telemetry/metrics.ts';
-import { type Rollup, ROLLUPS } from '../telemetry/rollups.ts';
 import type { DeviceUpdate, SampleRow } from './device-update.ts';
 import { MEASUREMENT_FIELDS } from './measurements.ts';
 
@@ -62,30 +62,20 @@ function buildArrayParameter<Row>(rows: Row[], [, sqlType, getValue]: InputColum
   return `{${JSON.stringify(values).slice(1, -1)}}`;
 }
 
-function buildRollupUpsert({ table, bucketSeconds }: Rollup): string {
-  const columns = METRICS.map(
-    ({ column }) => `${column}_count, ${column}_sum, ${column}_min, ${column}_max`,
-  );
-  const aggregates = METRICS.map(
-    ({ column }) =>
-      `count(${column}), coalesce(sum(${column}::float8), 0), min(${column}), max(${column})`,
-  );
-  const assignments = METRICS.map(
-    ({ column }) => `
-      ${column}_count = stored.${column}_count + excluded.${column}_count,
-      ${column}_sum = stored.${column}_sum + excluded.${column}_sum,
-      ${column}_min = least(stored.${column}_min, excluded.${column}_min),
-      ${column}_max = greatest(stored.${column}_max, excluded.${column}_max)`,
-  );
-  return `written_${table} AS (
-    INSERT INTO ${table} AS stored (device_key, ts, sample_count, ${columns.join()})
-    SELECT device_key, date_bin('${bucketSeconds} seconds', ts, 'epoch'),
-      count(*) FILTER (WHERE is_new), ${aggregates.join()}
-    FROM samples GROUP BY 1, 2
-    ON CONFLICT (device_key, ts) DO UPDATE
-    SET sample_count = stored.sample_count + excluded.sample_count, ${assignments.join()}
-  )`;
-}
+const ROLLUP_COLUMNS = METRICS.map(
+  ({ column }) => `${column}_count, ${column}_sum, ${column}_min, ${column}_max`,
+);
+const ROLLUP_AGGREGATES = METRICS.map(
+  ({ column }) =>
+    `count(${column}), coalesce(sum(${column}::float8), 0), min(${column}), max(${column})`,
+);
+const ROLLUP_ASSIGNMENTS = METRICS.map(
+  ({ column }) => `
+    ${column}_count = stored.${column}_count + excluded.${column}_count,
+    ${column}_sum = stored.${column}_sum + excluded.${column}_sum,
+    ${column}_min = least(stored.${column}_min, excluded.${column}_min),
+    ${column}_max = greatest(stored.${column}_max, excluded.${column}_max)`,
+);
 
 // The device_state rows are locked first and in key order. Every other written row belongs to a
 // locked device, so concurrent batches cannot deadlock, and a new sample cannot conflict.
@@ -118,7 +108,15 @@ const WRITE_SQL = `
     SELECT device_key, ts, ${SAMPLE_COLUMNS.join()} FROM samples WHERE NOT is_new
     ON CONFLICT (device_key, ts) DO UPDATE
     SET ${SAMPLE_COLUMNS.map((name) => `${name} = coalesce(stored.${name}, excluded.${name})`).join()}
-  ), ${Object.values(ROLLUPS).map(buildRollupUpsert).join()}
+  ), rollups AS (
+    INSERT INTO telemetry_rollups_5m AS stored
+      (device_key, ts, sample_count, ${ROLLUP_COLUMNS.join()})
+    SELECT device_key, date_bin('${ROLLUP_SECONDS} seconds', ts, 'epoch'),
+      count(*) FILTER (WHERE is_new), ${ROLLUP_AGGREGATES.join()}
+    FROM samples GROUP BY 1, 2
+    ON CONFLICT (device_key, ts) DO UPDATE
+    SET sample_count = stored.sample_count + excluded.sample_count, ${ROLLUP_ASSIGNMENTS.join()}
+  )
   SELECT device_key AS "deviceKey" FROM conflicts`;
 
 /**

@@ -1,23 +1,21 @@
 import type pg from 'pg';
 import { DAY_MS } from '../../utils/dates.ts';
-import { METRICS } from './metrics.ts';
-import { ROLLUPS } from './rollups.ts';
+import { CHART_RANGES, getBucketStart } from './buckets.ts';
 import { type TelemetryHistory, telemetryHistorySchema, type TelemetryRange } from './schemas.ts';
 
-const SUMMARIES_JSON = METRICS.map(
-  ({ key, column, sqlType }) => `
-    CASE WHEN ${column}_count = 0 THEN ',"${key}":null' ELSE concat(
-      ',"${key}":{"min":', ${column}_min,
-      ',"avg":', (${column}_sum / ${column}_count)::${sqlType},
-      ',"max":', ${column}_max, '}'
-    ) END`,
-).join();
-
-// A bucket holds no text to escape, and json_build_object takes twice as long.
-const BUCKET_JSON = `concat(
-  '{"ts":"', to_char(ts, 'YYYY-MM-DD"T"HH24:MI:SS.MSZ'), '","sampleCount":', sample_count,
-  ${SUMMARIES_JSON}, '}'
-)`;
+// The buckets after the last stored one are built from the rollups.
+const LIST_BUCKETS_SQL = `
+  WITH device AS (
+    SELECT device_key FROM devices WHERE id = $1
+  ), stored AS (
+    SELECT ts, bucket_json FROM telemetry_chart_buckets
+    WHERE device_key = (SELECT device_key FROM device) AND bucket_width = $2 AND ts >= $3 AND ts < $4
+  ), built AS (
+    SELECT ts, bucket_json
+    FROM device, (SELECT coalesce(max(ts) + $2, $3) AS from_ts FROM stored) AS remainder,
+      build_chart_buckets(device_key, $2, from_ts, $4)
+  )
+  SELECT bucket_json AS json FROM (TABLE stored UNION ALL TABLE built) AS buckets ORDER BY ts`;
 
 /**
  * Reads the `range` that ends at `endTime` as the JSON text of a TelemetryHistory. Parsing and
@@ -29,21 +27,21 @@ export async function getTelemetryHistoryJson(
   range: TelemetryRange,
   endTime: Date | string = new Date(),
 ): Promise<string> {
-  const { table, dayCount, bucketSeconds } = ROLLUPS[range];
-  const bucketMs = bucketSeconds * 1000;
-  const to = new Date(endTime).toISOString();
-  const startTime = Date.parse(to) - dayCount * DAY_MS;
-  const from = new Date(Math.floor(startTime / bucketMs) * bucketMs).toISOString();
+  const { dayCount, bucketSeconds } = CHART_RANGES[range];
+  const to = new Date(endTime);
+  const from = new Date(getBucketStart(to.getTime() - dayCount * DAY_MS, bucketSeconds));
+  const lastBucketEnd = new Date(
+    getBucketStart(to.getTime(), bucketSeconds) + bucketSeconds * 1000,
+  );
 
   const { rows } = await pool.query<{ json: string }>({
-    name: `list-buckets-${range}`,
-    text: `SELECT ${BUCKET_JSON} AS json FROM ${table}
-      WHERE device_key = (SELECT device_key FROM devices WHERE id = $1) AND ts BETWEEN $2 AND $3
-      ORDER BY ts`,
-    values: [deviceId, from, to],
+    name: 'list-chart-buckets',
+    text: LIST_BUCKETS_SQL,
+    values: [deviceId, `${bucketSeconds} seconds`, from, lastBucketEnd],
   });
+  const period = `"from":"${from.toISOString()}","to":"${to.toISOString()}"`;
   const buckets = rows.map(({ json }) => json).join();
-  return `{"from":"${from}","to":"${to}","bucketSeconds":${bucketSeconds},"buckets":[${buckets}]}`;
+  return `{${period},"bucketSeconds":${bucketSeconds},"buckets":[${buckets}]}`;
 }
 
 export async function getTelemetryHistory(
