@@ -25,6 +25,8 @@ export function createDraftStore<Content>(
 ): UseBoundStore<StoreApi<DraftState<Content>>> {
   const openStorage = (): RecordStorage<Draft<Content>> =>
     openRecordStorage(`draft.${kind}`, getSessionUserId());
+  // The stored drafts that were loaded or written. One that a failed read hid is never changed.
+  const knownIds = new Set<string>();
 
   const useDraftStore = create<DraftState<Content>>((set, get) => ({
     ...EMPTY_STATE,
@@ -37,8 +39,11 @@ export function createDraftStore<Content>(
       if (userId !== getSessionUserId()) return;
 
       // A draft in memory is at least as new as its stored copy, and may not be stored at all.
-      const draftsById = new Map([...records, ...get().drafts].map((draft) => [draft.id, draft]));
-      const drafts = [...draftsById.values()].sort(
+      const loadedDrafts = records.filter(
+        ({ id }) => !get().drafts.some((draft) => draft.id === id),
+      );
+      for (const { id } of loadedDrafts) knownIds.add(id);
+      const drafts = [...loadedDrafts, ...get().drafts].sort(
         (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
       );
       set({ drafts, isLoaded: true, hasReadError });
@@ -48,6 +53,12 @@ export function createDraftStore<Content>(
       const draft = { id, updatedAt: new Date().toISOString(), content };
       set({ drafts: [draft, ...get().drafts.filter((other) => other.id !== id)] });
       try {
+        if (!knownIds.has(id)) {
+          if (await openStorage().has(id)) return set({ hasWriteError: true });
+          const isSuperseded = !get().drafts.includes(draft);
+          if (isSuperseded) return;
+          knownIds.add(id);
+        }
         await openStorage().write(draft);
         set({ hasWriteError: false });
       } catch {
@@ -57,13 +68,14 @@ export function createDraftStore<Content>(
 
     deleteDraft: async (id) => {
       const userId = getSessionUserId();
-      await openStorage().remove(id);
+      if (knownIds.has(id)) await openStorage().remove(id);
       if (userId !== getSessionUserId()) return;
       set({ drafts: get().drafts.filter((draft) => draft.id !== id) });
     },
   }));
 
   onUserChange(() => {
+    knownIds.clear();
     useDraftStore.setState(EMPTY_STATE);
     void useDraftStore.getState().loadDrafts();
   });

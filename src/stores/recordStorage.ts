@@ -7,11 +7,12 @@ type StoredRecord<Item> = { formatVersion: number; record: Item };
 export type RecordStorage<Item> = {
   /** A record that cannot be read stays in storage and sets `hasReadError`. */
   readAll: () => Promise<{ records: Item[]; hasReadError: boolean }>;
+  has: (id: string) => Promise<boolean>;
   write: (record: Item) => Promise<void>;
   remove: (id: string) => Promise<void>;
 };
 
-/** After a failed read a form opens empty, and its first edit would replace the stored draft. */
+/** After a failed read a form opens without its stored draft. */
 function retryOnce<Result>(read: () => Promise<Result>): Promise<Result> {
   return read().catch(read);
 }
@@ -44,6 +45,7 @@ export function openRecordStorage<Item extends { id: string }>(
       const records = results.filter((record) => record !== null);
       return { records, hasReadError: records.length < keys.length };
     },
+    has: async (id) => (await AsyncStorage.getItem(keyPrefix + id)) !== null,
     write: (record) => {
       const stored: StoredRecord<Item> = { formatVersion: FORMAT_VERSION, record };
       return AsyncStorage.setItem(keyPrefix + record.id, JSON.stringify(stored));
