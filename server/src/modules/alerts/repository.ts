@@ -41,7 +41,7 @@ function selectAlerts(database: Database, user: User): SelectQueryBuilder<Tables
  * Repeats the scope filter in a form that PostgreSQL evaluates with one hash table. A scan by time
  * then skips the alerts of other users' customers without looking up each one's device.
  */
-function buildHashedScopeFilter(user: User): Expression<SqlBool> {
+function buildHashedDeviceFilter(user: User): Expression<SqlBool> {
   if (getScope(user.roles, 'alerts.read') !== 'own') return sql.lit(true);
 
   return sql<SqlBool>`(alerts.device_id IN (
@@ -58,7 +58,7 @@ export async function listAlerts(
   const { items: keys, nextCursor } = await fetchPage(
     selectReadableAlerts(database, user, query)
       .select(['alerts.id', 'alerts.raisedAt'])
-      .where(query.deviceId === undefined ? buildHashedScopeFilter(user) : sql.lit(true))
+      .where(query.deviceId === undefined ? buildHashedDeviceFilter(user) : sql.lit(true))
       .where(buildOptionalFilter('alerts.status', query.status)),
     {
       direction: 'desc',

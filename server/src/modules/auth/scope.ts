@@ -18,3 +18,13 @@ export function buildScopeFilter(
     SELECT id FROM customers AS owned_customers WHERE owner_user_id = ${user.id}
   )`;
 }
+
+/**
+ * Repeats `buildScopeFilter` in a form that PostgreSQL evaluates with one hash table. A list that
+ * adds it scans its index without looking up the customer of every row that it passes.
+ */
+export function buildHashedScopeFilter(
+  ...parameters: Parameters<typeof buildScopeFilter>
+): Expression<SqlBool> {
+  return sql<SqlBool>`(${buildScopeFilter(...parameters)}) IS TRUE`;
+}

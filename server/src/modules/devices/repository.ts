@@ -7,7 +7,7 @@ import { fetchPage, type Page } from '../../database/pagination.ts';
 import { buildSearchFilter, foldText } from '../../database/search.ts';
 import type { Tables } from '../../database/tables.ts';
 import { getScope } from '../auth/permissions.ts';
-import { buildScopeFilter } from '../auth/scope.ts';
+import { buildHashedScopeFilter, buildScopeFilter } from '../auth/scope.ts';
 import type { User } from '../users/schemas.ts';
 import type {
   Device,
@@ -96,6 +96,7 @@ export function listDeviceRows(
 ): Promise<Page<DeviceRow>> {
   return fetchPage(
     selectDevices(database, user)
+      .where(buildHashedScopeFilter(user, 'devices.read', 'devices.customerId'))
       .where(buildSearchFilter('devices.searchText', query.q))
       .where(buildOptionalFilter('devices.customerId', query.customerId))
       .where(buildStatusFilter(query.filter, today)),

@@ -1,23 +1,21 @@
-import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/connection.ts';
 import { buildOptionalFilter } from '../../database/filters.ts';
 import { fetchPage, type Page } from '../../database/pagination.ts';
 import type { Tables } from '../../database/tables.ts';
-import { buildScopeFilter } from '../auth/scope.ts';
+import { buildHashedScopeFilter, buildScopeFilter } from '../auth/scope.ts';
 import { buildTextOrPhoneFilter } from '../customers/search.ts';
 import type { User } from '../users/schemas.ts';
 import type { NewServiceOrder, OrderCounts, OrderListQuery, ServiceOrder } from './schemas.ts';
-
-function buildOrderScopeFilter(user: User): Expression<SqlBool> {
-  return buildScopeFilter(user, 'orders.read', 'serviceOrders.customerId');
-}
 
 /** Selects no columns from the orders that `user` may read. */
 function selectReadableOrders(
   database: Database,
   user: User,
 ): SelectQueryBuilder<Tables, 'serviceOrders', object> {
-  return database.selectFrom('serviceOrders').where(buildOrderScopeFilter(user));
+  return database
+    .selectFrom('serviceOrders')
+    .where(buildScopeFilter(user, 'orders.read', 'serviceOrders.customerId'));
 }
 
 function selectOrders(
@@ -60,11 +58,9 @@ export function listOrders(
   query: OrderListQuery,
 ): Promise<Page<ServiceOrder>> {
   const isMine = sql<SqlBool>`coalesce(engineer_id, opened_by) = ${user.id}`;
-  // Repeats the scope filter in a form that a scan by time evaluates with one hash table.
-  const hashedScopeFilter = sql<SqlBool>`(${buildOrderScopeFilter(user)}) IS TRUE`;
   return fetchPage(
     selectOrders(database, user)
-      .where(hashedScopeFilter)
+      .where(buildHashedScopeFilter(user, 'orders.read', 'serviceOrders.customerId'))
       .where(
         buildTextOrPhoneFilter('serviceOrders.searchText', 'serviceOrders.foldedPhone', query.q),
       )
