@@ -8,7 +8,7 @@ declare module 'express-serve-static-core' {
   }
 }
 
-/** Logs each request when it ends. Headers carry tokens and queries customer data, so both are omitted. */
+/** Logs each request when it ends, without its headers (tokens) or query string (customer data). */
 export function logRequests(logger: Logger): RequestHandler {
   return ({ method, path }, response, next) => {
     const startTime = Date.now();
