@@ -57,16 +57,19 @@ describe('GET /devices/nearby', () => {
     expect(response.body.items).toMatchObject([{ id, distanceKm: expect.closeTo(2.224, 2) }]);
   });
 
-  it('pages through devices at one position without a gap or a repeat', async () => {
+  it.each([
+    ['at one position', 30, [30, 30.01, 30.01, 30.01, 30.01, 30.02, 30.03]],
+    ['from near the centre to the edge', 31, [30, 30.001, 30.002, 30.003, 30.004, 30.02, 30.04]],
+  ])('pages through devices %s without a gap or a repeat', async (_name, lng, latitudes) => {
     const expectedIds = [];
-    for (const lat of [30, 30.01, 30.01, 30.01, 30.01, 30.02, 30.03]) {
-      expectedIds.push((await createDevice({ lat, lng: 30 })).id);
+    for (const lat of latitudes) {
+      expectedIds.push((await createDevice({ lat, lng })).id);
     }
 
     const ids = [];
     let cursor;
     do {
-      const response = await getNearby({ lat: 30, lng: 30, limit: 2, cursor });
+      const response = await getNearby({ lat: 30, lng, limit: 2, cursor });
       ids.push(...getItemIds(response));
       cursor = response.body.nextCursor;
     } while (cursor);

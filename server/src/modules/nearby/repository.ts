@@ -8,6 +8,7 @@ import { buildBoundingBox, buildDistanceKm } from './geometry.ts';
 import type { NearbyQuery } from './schemas.ts';
 
 const DEVICE_POINT = sql`point(devices.lng, devices.lat)`;
+const INNER_RADIUS_FRACTION = 1 / 6;
 
 type DeviceDistance = { id: string; distanceKm: number };
 
@@ -25,34 +26,31 @@ export async function listDeviceDistances(
     .where('devices.lat', 'is not', null)
     .where(buildScopeFilter(user, 'nearby.read', 'devices.customerId'));
 
-  // The index orders by degrees, not kilometres. Still, no device of the first page is farther away
-  // than the farthest of any limit + 1 devices, so that distance bounds the rows to sort.
-  let radiusKm = query.radiusKm;
-  if (query.cursor === undefined && usesPositionIndex) {
-    const neighbours = await positionedDevices
-      .orderBy(sql`${DEVICE_POINT} <-> point(${query.lng}, ${query.lat})`)
-      .limit(query.limit + 1)
-      .execute();
-    const farthestKm = Math.max(...neighbours.map(({ distanceKm }) => distanceKm));
-    if (neighbours.length > query.limit) radiusKm = Math.min(radiusKm, farthestKm);
+  function fetchPageWithin(radiusKm: number): Promise<Page<DeviceDistance>> {
+    const isInBox = sql<SqlBool>`${DEVICE_POINT} <@ ${buildBoundingBox(query, radiusKm)}`;
+    // IS TRUE hides the condition from the index. OFFSET keeps the planner from copying the distance
+    // formula into each condition of the outer query.
+    const candidates = positionedDevices
+      .where(usesPositionIndex ? isInBox : sql<SqlBool>`(${isInBox}) IS TRUE`)
+      .offset(0);
+    return fetchPage(
+      database
+        .selectFrom(candidates.as('candidates'))
+        .selectAll()
+        .where('distanceKm', '<=', radiusKm),
+      {
+        direction: 'asc',
+        columns: ['distanceKm', 'foldedSerialNo'],
+        getValues: (row) => [row.distanceKm, row.foldedSerialNo],
+      },
+      query,
+    );
   }
 
-  const isInBox = sql<SqlBool>`${DEVICE_POINT} <@ ${buildBoundingBox(query, radiusKm)}`;
-  // IS TRUE hides the condition from the index. OFFSET keeps the planner from copying the distance
-  // formula into each condition of the outer query.
-  const candidates = positionedDevices
-    .where(usesPositionIndex ? isInBox : sql<SqlBool>`(${isInBox}) IS TRUE`)
-    .offset(0);
-  return fetchPage(
-    database
-      .selectFrom(candidates.as('candidates'))
-      .selectAll()
-      .where('distanceKm', '<=', radiusKm),
-    {
-      direction: 'asc',
-      columns: ['distanceKm', 'foldedSerialNo'],
-      getValues: (row) => [row.distanceKm, row.foldedSerialNo],
-    },
-    query,
-  );
+  // In a dense area, an inner circle holds the first pages and saves measuring the other devices.
+  if (usesPositionIndex) {
+    const page = await fetchPageWithin(query.radiusKm * INNER_RADIUS_FRACTION);
+    if (page.nextCursor !== null) return page;
+  }
+  return fetchPageWithin(query.radiusKm);
 }
